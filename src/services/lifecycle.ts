@@ -1,0 +1,4 @@
+export interface LifecycleService {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): () => void;
+}
