@@ -1,0 +1,12 @@
+import { strToU8 } from 'fflate';
+
+export function encodeContent(content: string | Uint8Array): Uint8Array {
+  return typeof content === 'string' ? strToU8(content) : content.slice();
+}
+
+export function concatenateBytes(head: Uint8Array, tail: Uint8Array): Uint8Array {
+  const bytes = new Uint8Array(head.length + tail.length);
+  bytes.set(head);
+  bytes.set(tail, head.length);
+  return bytes;
+}
