@@ -8,6 +8,12 @@ import { type ConnectionState, createConnectionStore } from './connectionStore';
 import { type EntitlementState, openEntitlementStore } from './entitlementStore';
 import { createLocationStore, type LocationState } from './locationStore';
 import { createOfflineMediaStore, type OfflineMediaState } from './offlineMediaStore';
+import {
+  createPackStore,
+  openPackTransferStore,
+  type PackStoreState,
+  type PackTransferState,
+} from './packStore';
 import type { PersistedStore } from './persistedStore';
 import { openPlaybackLogStore, type PlaybackLog } from './playbackLogStore';
 import { createPlayerStore, type PlayerState } from './playerStore';
@@ -22,6 +28,8 @@ export interface Stores {
   entitlements: PersistedStore<EntitlementState>;
   playbackLog: PersistedStore<PlaybackLog>;
   tourSession: PersistedStore<TourSessionState>;
+  packTransfers: PersistedStore<PackTransferState>;
+  packs: StoreApi<PackStoreState>;
   catalogue: StoreApi<CatalogueState>;
   connection: StoreApi<ConnectionState>;
   location: StoreApi<LocationState>;
@@ -39,6 +47,8 @@ export async function openStores(services: Services): Promise<Stores> {
     entitlements: await openEntitlementStore(persistence),
     playbackLog: await openPlaybackLogStore(persistence),
     tourSession: await openTourSessionStore(persistence),
+    packTransfers: await openPackTransferStore(persistence),
+    packs: createPackStore(),
     catalogue: createCatalogueStore(),
     connection: createConnectionStore(await services.network.getConnectionType()),
     location: createLocationStore(await services.location.getAccess()),
