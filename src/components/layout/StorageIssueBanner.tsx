@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/design-system';
+import { useApp } from '@/hooks/useApp';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useTranslator } from '@/hooks/useTranslator';
+import { dismissCorruptionIssues, flushStores } from '@/store/storageRecovery';
+
+export function StorageIssueBanner(): ReactElement | null {
+  const { stores } = useApp();
+  const { t } = useTranslator();
+  const issue = useAppStore('storageIssues', (issues) => Object.values(issues).find(Boolean));
+  if (!issue) return null;
+  const actions = {
+    writeFailed: { label: t('common.retry'), onPress: () => void flushStores(stores) },
+    corrupt: { label: t('common.close'), onPress: () => dismissCorruptionIssues(stores) },
+    newerVersion: undefined,
+    readFailed: undefined,
+  };
+  return (
+    <View className="px-2.5 py-2">
+      <Banner
+        icon="alert-triangle"
+        tone="error"
+        message={t(`storage.${issue}`)}
+        action={actions[issue]}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+export { common } from './common';
+export { destination } from './destination';
+export { downloads } from './downloads';
+export { home } from './home';
+export { location } from './location';
+export { map } from './map';
+export { player } from './player';
+export { purchase } from './purchase';
+export { session } from './session';
+export { sight } from './sight';
+export { sightTypes } from './sightTypes';
+export { storage } from './storage';
+export { tabs } from './tabs';
+export { themes } from './themes';
+export { tour } from './tour';
+export { units } from './units';
