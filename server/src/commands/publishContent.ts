@@ -1,0 +1,28 @@
+import { parseArgs } from 'node:util';
+
+import { readDatabaseUrl, readDirectoryConfig } from '../config.ts';
+import { withDatabase } from '../database/connection.ts';
+import { formatPlan } from '../publishing/formatPlan.ts';
+import { withProgressBar } from '../publishing/progressBar.ts';
+import { previewPublication, publishContent } from '../publishing/publishContent.ts';
+import { runCommand } from './runCommand.ts';
+
+await runCommand(async () => {
+  const { values: flags } = parseArgs({
+    options: { 'dry-run': { type: 'boolean' }, 'allow-withdrawal': { type: 'boolean' } },
+  });
+  // Without the `--` separator npm keeps `--dry-run` for itself, and still runs the script.
+  const isDryRun = flags['dry-run'] === true || process.env.npm_config_dry_run === 'true';
+  const options = {
+    ...readDirectoryConfig(process.env),
+    allowWithdrawal: flags['allow-withdrawal'],
+  };
+  const publish = isDryRun ? previewPublication : publishContent;
+
+  const plan = await withDatabase(readDatabaseUrl(process.env), (database) =>
+    withProgressBar((onProgress) => publish(database, { ...options, onProgress })),
+  );
+  console.log(formatPlan(plan));
+  if (isDryRun) console.log('Dry run: nothing was published.');
+  else if (plan.hasChanges) console.log('Published.');
+});

@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import { type BoundingBox, isInsideBoundingBox } from '@ambavi/contract';
+import { z } from 'zod';
+
+import type { Content, DestinationEntry } from '../content/content.ts';
+import { type ContentError, createFileError, getErrorMessage } from '../content/contentError.ts';
+import { type Schematic, readSchematic } from '../content/schematic.ts';
+
+function listPositions(coordinates: unknown[]): number[][] {
+  if (typeof coordinates[0] === 'number') return [coordinates as number[]];
+  return (coordinates as unknown[][]).flatMap(listPositions);
+}
+
+function hasPositionInside(schematic: Schematic, bbox: BoundingBox): boolean {
+  return schematic.features
+    .flatMap(({ geometry }) => listPositions(geometry.coordinates))
+    .some(([lng = 0, lat = 0]) => isInsideBoundingBox({ lat, lng }, bbox));
+}
+
+async function checkSchematic(file: string, { bbox }: DestinationEntry): Promise<ContentError[]> {
+  try {
+    if (hasPositionInside(await readSchematic(file), bbox)) return [];
+    return [createFileError(file, 'has no position inside bbox; GeoJSON positions are [lng, lat]')];
+  } catch (error) {
+    if (!(error instanceof z.ZodError)) {
+      return [createFileError(file, `cannot be read as UTF-8 JSON: ${getErrorMessage(error)}`)];
+    }
+    return error.issues.map((issue) => ({
+      ...createFileError(file, issue.message),
+      field: z.core.toDotPath(issue.path),
+    }));
+  }
+}
+
+export async function checkSchematics(content: Content): Promise<ContentError[]> {
+  const errors = await Promise.all(
+    content.destinations.map(async (destination) => {
+      const file = content.schematicPaths.get(destination.id);
+      if (file) return checkSchematic(file, destination);
+      const expectedFile = path.join(path.dirname(destination.source.file), 'schematic.geojson');
+      return [createFileError(expectedFile, 'is missing')];
+    }),
+  );
+  return errors.flat();
+}
