@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
+const MEDIA_FILE_NAME_PATTERN = String.raw`[0-9a-f]{32}\.[a-z0-9]{2,5}`;
+
+export const mediaFileNameSchema = z.string().regex(new RegExp(`^${MEDIA_FILE_NAME_PATTERN}$`));
+
 /** `/media/<md5>.<extension>`, relative to the API's base. The app uses the last segment as a file name. */
-export const mediaUrlSchema = z.string().regex(/^\/media\/[0-9a-f]{32}\.[a-z0-9]{2,5}$/);
+export const mediaUrlSchema = z.string().regex(new RegExp(`^/media/${MEDIA_FILE_NAME_PATTERN}$`));
 
 export const photoCreditSchema = z.object({
   author: z.string(),

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+import { languageSchema } from './language.ts';
 import { mediaUrlSchema } from './media.ts';
 import { destinationSchema, idSchema, sightSchema, tourSchema } from './records.ts';
 
 /** A `tour` pack belongs to a tour id, a `guide` pack to a destination id. */
 export const packTypeSchema = z.enum(['tour', 'guide']);
 export type PackType = z.infer<typeof packTypeSchema>;
+
+export const packQuerySchema = z.object({ lang: languageSchema });
 
 export const packFileSchema = z.object({
   url: mediaUrlSchema,

@@ -77,9 +77,11 @@ export async function readPublishedCatalogue(database: Database): Promise<Publis
   };
 }
 
-export async function readCursor(database: Database): Promise<string | null> {
-  const [row] = await database
+/** Returns a function that reads the newest publication's time. Its SQL is built once. */
+export function prepareCursorQuery(database: Database): () => Promise<string | null> {
+  const query = database
     .select({ publishedAt: max(publicationsTable.publishedAt) })
-    .from(publicationsTable);
-  return row?.publishedAt?.toISOString() ?? null;
+    .from(publicationsTable)
+    .prepare('read_cursor');
+  return async () => (await query.execute())[0]?.publishedAt?.toISOString() ?? null;
 }
