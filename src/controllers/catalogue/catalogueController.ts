@@ -48,7 +48,8 @@ export async function createCatalogueController({
 
   function applyResponse(response: CatalogueResponse, since: string | null): void {
     // A server that has never published must not empty the cache.
-    if (response.cursor === null || response.cursor === since) return;
+    if (response.cursor === null) return;
+    if (response.cursor === since && !response.isFullSnapshot) return;
     const records = applyCatalogueResponse(snapshot?.records ?? EMPTY_RECORDS, response);
     snapshot = { appVersion: device.appVersion, cursor: response.cursor, records };
     updateCatalogueStore();

@@ -66,6 +66,16 @@ export async function writeInstalledPack(files: FileService, pack: InstalledPack
   await files.move(TEMPORARY_PATH, getPackPath(pack));
 }
 
+/** Deletes the files of earlier versions first, so that none of them is loaded after a kill. */
+export async function deleteInstalledPack(files: FileService, pack: InstalledPack): Promise<void> {
+  for (const fileName of await files.list(PACKS_DIRECTORY)) {
+    const path = `${PACKS_DIRECTORY}/${fileName}`;
+    const isSamePack = fileName.startsWith(`${getPackKey(pack.ref)}.`);
+    if (isSamePack && path !== getPackPath(pack)) await files.remove(path);
+  }
+  await files.remove(getPackPath(pack));
+}
+
 /** Parses the manifest's downloaded `text` file. */
 export async function readPackRecords(
   files: FileService,

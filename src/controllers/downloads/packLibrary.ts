@@ -5,7 +5,12 @@ import { getPackKey, type InstalledPack, type PackRef } from '@/domain/packs';
 import type { CatalogueController } from '../catalogue/catalogueController';
 import type { ControllerContext } from '../context';
 import { deleteUnreferencedFiles } from './garbageCollection';
-import { readInstalledPacks, readPackRecords, writeInstalledPack } from './installedPackFiles';
+import {
+  deleteInstalledPack,
+  readInstalledPacks,
+  readPackRecords,
+  writeInstalledPack,
+} from './installedPackFiles';
 import { getOfflineMedia } from './offlineMedia';
 import { getPackPath } from './packPaths';
 import { deleteTransfer, updateTransfer } from './transferState';
@@ -59,7 +64,7 @@ export async function openPackLibrary(
   async function uninstallPack(ref: PackRef): Promise<void> {
     const { [getPackKey(ref)]: pack, ...installedByKey } = stores.packs.getState().installedByKey;
     if (!pack) return;
-    await files.remove(getPackPath(pack));
+    await deleteInstalledPack(files, pack);
     setInstalledPacks(installedByKey);
   }
 
