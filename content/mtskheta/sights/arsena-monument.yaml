@@ -7,7 +7,7 @@ lat: 41.83903
 lng: 44.71074
 osmId: node/2101210150
 radiusM: 50
-illustration: monument-2
+illustration: monument-1
 description:
   en: |-
     Georgia's Robin Hood was a real man. Arsena Odzelashvili, a serf from Marabda, fell out with his master over the girl he loved and took to the roads as an outlaw. The folk ballad says that he took from the rich and gave to those who had nothing. He was killed in a fight near Mtskheta in the 1840s, and went on living in songs, films and a novel by Mikheil Javakhishvili.

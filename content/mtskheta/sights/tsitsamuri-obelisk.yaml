@@ -11,7 +11,7 @@ lat: 41.85765
 lng: 44.73374
 osmId: node/937593937
 radiusM: 80
-illustration: monument-1
+illustration: artwork-1
 description:
   en: |-
     On this stretch of road, in 1907, gunmen stopped an open carriage and shot Ilia Chavchavadze as he travelled with his wife to their house at Saguramo. Poet, editor and banker, he had spent his life persuading Georgians that they were still a nation, bound by homeland, language and faith. Who ordered the killing is argued over to this day. The Church has since made him a saint, and everyone simply calls him Ilia.
