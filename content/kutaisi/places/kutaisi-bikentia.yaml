@@ -1,0 +1,15 @@
+category: restaurant
+name:
+  en: Bikentia's Kebab House
+  ru: Кебабная Бикентия
+  ka: ბიკენტიას საქაბაბე
+description:
+  en: |-
+    A Kutaisi institution with essentially one order: kebabs under spicy tomato sauce, a hunk of bread, and beer or lemonade. You eat standing at the counter.
+  ru: |-
+    Кутаисская легенда с одним заказом: кебаб в остром томатном соусе, ломоть хлеба и пиво или лимонад. Едят стоя.
+  ka: |-
+    ქუთაისური ლეგენდა ერთადერთი შეკვეთით: ქაბაბი ცხარე საწებლით, პურის ნაჭერი და ლუდი ან ლიმონათი. ფეხზე მდგომი მიირთმევთ.
+lat: 42.26959
+lng: 42.70199
+osmId: node/1437227320

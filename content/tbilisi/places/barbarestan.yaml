@@ -1,0 +1,15 @@
+category: restaurant
+name:
+  en: Barbarestan
+  ru: Барбарестан
+  ka: ბარბარესთან
+description:
+  en: |-
+    A family restaurant that cooks from the nineteenth-century recipe book of Barbare Jorjadze, a princess and early feminist. Expect dishes found nowhere else, and book ahead.
+  ru: |-
+    Семейный ресторан, где готовят по книге княгини Барбаре Джорджадзе, писательницы девятнадцатого века. Таких блюд больше нигде нет; столик лучше бронировать.
+  ka: |-
+    ოჯახური რესტორანი, სადაც ბარბარე ჯორჯაძის მეცხრამეტე საუკუნის წიგნის მიხედვით ამზადებენ. ასეთ კერძებს სხვაგან ვერ ნახავთ; მაგიდა წინასწარ დაჯავშნეთ.
+lat: 41.71319
+lng: 44.79446
+osmId: node/6403347686

@@ -1,0 +1,15 @@
+category: restaurant
+name:
+  en: Café Daphna
+  ru: Кафе «Дафна»
+  ka: კაფე „დაფნა“
+description:
+  en: |-
+    Juicy khinkali in a coral-pink dining room close to the Dry Bridge. It is a handy reward after the flea market, and stays open late.
+  ru: |-
+    Сочные хинкали в кораллово-розовом зале недалеко от Сухого моста. Удобно зайти после блошиного рынка или поздно вечером.
+  ka: |-
+    წვნიანი ხინკალი მარჯნისფერ დარბაზში, მშრალ ხიდთან ახლოს. მოსახერხებელია ბაზრობის დათვალიერების შემდეგ ან გვიან საღამოს.
+lat: 41.69991
+lng: 44.8022
+osmId: node/8432033717
