@@ -10,7 +10,7 @@ import { openCatalogueCache } from './catalogueCache';
 import { getSyncIntervalMs } from './syncInterval';
 
 export interface CatalogueController {
-  /** Never rejects: a failure sets `isServerUnreachable` and keeps the cached records. */
+  /** Never rejects: a failure sets `isServerUnreachable`. Also repeats a failed cache write. */
   sync(): Promise<void>;
   /** Replaces the packs whose records overlay the server's in the `catalogue` store. */
   setInstalledPacks(packs: InstalledPack[]): void;
@@ -62,7 +62,6 @@ export async function createCatalogueController({
     if (isDisposed) return;
     if (response) applyResponse(response, since);
     setServerUnreachable(response === null);
-    if (snapshot) await cache.save(snapshot);
   }
 
   function scheduleSync(): void {
@@ -77,6 +76,7 @@ export async function createCatalogueController({
     do {
       isResyncNeeded = false;
       await requestChanges();
+      if (snapshot && !isDisposed) await cache.save(snapshot);
     } while (isResyncNeeded && !isDisposed);
     runningSync = null;
     if (stores.catalogue.getState().isSyncing) stores.catalogue.setState({ isSyncing: false });

@@ -8,7 +8,7 @@ import { DEFAULT_TIMING, type DownloadTiming } from './retry';
 import { startTransferQueue } from './transferQueue';
 import { deleteTransfer, findTransfer, setTransfer, updateTransfer } from './transferState';
 
-/** Reports in the `packs` and `packTransfers` stores. No method rejects. */
+/** Reports in the `packs` and `packTransfers` stores. No promise rejects. */
 export interface DownloadController {
   /** Queues a download, an update or a retry. Does nothing for a pack that is up to date. */
   start(ref: PackRef): void;
@@ -19,8 +19,8 @@ export interface DownloadController {
   allowAnyNetwork(ref: PackRef): void;
   /** Ends the transfer and deletes what it received. An installed version stays. */
   cancel(ref: PackRef): Promise<void>;
-  /** Deletes the installed version and the transfer. The Entitlement stays. */
-  remove(ref: PackRef): Promise<void>;
+  /** Deletes the installed version and the transfer. Resolves to `false` after a file error. */
+  remove(ref: PackRef): Promise<boolean>;
   /** Updates `freeBytes` in the `packs` store. */
   measureFreeSpace(): Promise<void>;
   /** Stops the running transfer, which stays queued, and the subscriptions. */
@@ -94,10 +94,12 @@ export async function createDownloadController(
     },
     async remove(ref) {
       await stopTransfer(ref);
-      await library
-        .uninstall(ref)
-        .catch(() => stores.storageIssues.setState({ packs: 'writeFailed' }));
+      const isRemoved = await library.uninstall(ref).then(
+        () => true,
+        () => false,
+      );
       await reclaimSpace();
+      return isRemoved;
     },
     measureFreeSpace,
     async dispose() {
