@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { readDatabaseUrl, readDirectoryConfig } from '../config.ts';
 import { withDatabase } from '../database/connection.ts';
 import { formatPlan } from '../publishing/formatPlan.ts';
+import { isDryRunRequested } from '../publishing/isDryRunRequested.ts';
 import { withProgressBar } from '../publishing/progressBar.ts';
 import { previewPublication, publishContent } from '../publishing/publishContent.ts';
 import { runCommand } from './runCommand.ts';
@@ -11,8 +12,7 @@ await runCommand(async () => {
   const { values: flags } = parseArgs({
     options: { 'dry-run': { type: 'boolean' }, 'allow-withdrawal': { type: 'boolean' } },
   });
-  // Without the `--` separator npm keeps `--dry-run` for itself, and still runs the script.
-  const isDryRun = flags['dry-run'] === true || process.env.npm_config_dry_run === 'true';
+  const isDryRun = isDryRunRequested(flags);
   const options = {
     ...readDirectoryConfig(process.env),
     allowWithdrawal: flags['allow-withdrawal'],

@@ -22,17 +22,18 @@ import { buildTileRegion } from './tiles/buildTileRegion.ts';
 
 interface DraftOptions {
   published: PublishedCatalogue;
-  router: Router | null;
+  /** May build the route graph, which overlaps with the images. */
+  loadRouter: () => Promise<Router | null>;
   /** `null` builds everything. */
   scope: BuildScope | null;
 }
 
 async function buildAssets(
   context: BuildContext,
-  { router, scope }: Omit<DraftOptions, 'published'>,
+  { loadRouter, scope }: Omit<DraftOptions, 'published'>,
 ): Promise<BuiltAssets> {
   const { content, sourceData } = context;
-  const getImages = await buildImages(context);
+  const [getImages, router] = await Promise.all([buildImages(context), loadRouter()]);
 
   const routes: BuiltAssets['routes'] = new Map();
   for (const tour of content.tours)
@@ -66,13 +67,13 @@ async function buildAssets(
 /** Writes the media files and returns the catalogue that refers to them. */
 export async function buildDraft(
   context: BuildContext,
-  { published, router, scope }: DraftOptions,
+  { published, loadRouter, scope }: DraftOptions,
 ): Promise<{ draft: PublicationDraft; isComplete: boolean }> {
   const { content, layout } = context;
   const paidSightIds = findPaidSightIds(published.records.tours, content.tours);
   const packContents = listPackContents(content, paidSightIds);
   const assets = await buildAssets(context, {
-    router,
+    loadRouter,
     scope: scope && addPublishedMedia(scope, published, { layout, packContents }),
   });
   return {

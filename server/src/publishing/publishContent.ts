@@ -49,7 +49,7 @@ async function prepareDraft(
   const built = await buildDraft(context, {
     scope: selectScope(content),
     published: await readPublishedCatalogue(database),
-    router: await prepareRouter(sourceData.roadsPath, graphDirectory),
+    loadRouter: () => prepareRouter(sourceData.roadsPath, graphDirectory),
   });
   return { ...built, content };
 }

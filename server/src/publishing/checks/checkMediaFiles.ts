@@ -10,11 +10,10 @@ import {
   createFileError,
   getErrorMessage,
 } from '../content/contentError.ts';
-import { type SourceData, findPhotoPath } from '../content/sourceData.ts';
+import { MAX_SOURCE_FILE_BYTES, type SourceData, findPhotoPath } from '../content/sourceData.ts';
 import { inspectImage } from '../media/images.ts';
 import { inspectRecording } from '../media/recordings.ts';
 
-const MAX_FILE_SIZE_BYTES = 40_000_000;
 const INSPECTION_CONCURRENCY = 8;
 
 async function inspectFiles(
@@ -26,8 +25,8 @@ async function inspectFiles(
     async (file) => {
       try {
         const { size } = await stat(file);
-        if (size > MAX_FILE_SIZE_BYTES) {
-          throw new Error(`${size} bytes exceeds the limit of ${MAX_FILE_SIZE_BYTES}`);
+        if (size > MAX_SOURCE_FILE_BYTES) {
+          throw new Error(`${size} bytes exceeds the limit of ${MAX_SOURCE_FILE_BYTES}`);
         }
         await inspectFile(file);
         return [];

@@ -6,6 +6,9 @@ import type { Language } from '@ambavi/contract';
 import { type ContentError, createFileError } from './contentError.ts';
 import { listFiles } from './listFiles.ts';
 
+/** The limit for one photo or recording. */
+export const MAX_SOURCE_FILE_BYTES = 40_000_000;
+
 /** The optional files that editors supply beside the content. */
 export interface SourceData {
   /** Keyed by `getPhotoKey`. */

@@ -16,9 +16,9 @@ export const IMAGE_SETTINGS = {
 const MAX_PIXEL_COUNT = 110_000_000;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp', 'svg'];
 
-/** Throws with the cause if the header shows that `file` cannot be published. */
-export async function inspectImage(file: string): Promise<void> {
-  const { format, width, height } = await sharp(file, { limitInputPixels: false }).metadata();
+/** Throws with the cause if the header shows that the image cannot be published. */
+export async function inspectImage(input: string | Buffer): Promise<void> {
+  const { format, width, height } = await sharp(input, { limitInputPixels: false }).metadata();
   if (!SUPPORTED_FORMATS.includes(format)) {
     throw new Error(`format "${format}" is not supported; save the photo as JPEG, PNG or WebP`);
   }

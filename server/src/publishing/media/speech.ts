@@ -3,13 +3,15 @@ import { availableParallelism } from 'node:os';
 import type { Language } from '@ambavi/contract';
 import { Piscina } from 'piscina';
 
+import { escapeXml } from '../escapeXml.ts';
+
 export const WORDS_PER_MINUTE = 155;
 const VOICES: Record<Language, string> = { en: 'en', ru: 'ru', ka: 'ka' };
 const BITRATE_KBPS = 32;
 const WORKER_IDLE_TIMEOUT_MS = 10_000;
 
 export interface SpeechRequest {
-  text: string;
+  ssml: string;
   voice: string;
   wordsPerMinute: number;
   bitrateKbps: typeof BITRATE_KBPS;
@@ -23,7 +25,12 @@ export interface Speech {
 
 export function createSpeechRequest(text: string, language: Language): SpeechRequest {
   const voice = VOICES[language];
-  return { text, voice, wordsPerMinute: WORDS_PER_MINUTE, bitrateKbps: BITRATE_KBPS };
+  return {
+    ssml: escapeXml(text),
+    voice,
+    wordsPerMinute: WORDS_PER_MINUTE,
+    bitrateKbps: BITRATE_KBPS,
+  };
 }
 
 /** Starts no thread before its first task. The caller destroys it. */

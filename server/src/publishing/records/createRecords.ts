@@ -25,13 +25,11 @@ import { MAX_ZOOM, MIN_ZOOM } from '../tiles/selectTiles.ts';
 import type { BuiltAssets } from './builtAssets.ts';
 
 function createImages(entry: IllustratedEntry, assets: BuiltAssets): CatalogueImage[] {
-  return assets
-    .getImages(entry)
-    .map(({ image, thumbnail, credit }) => ({
-      url: image.url,
-      thumbnailUrl: thumbnail.url,
-      credit,
-    }));
+  return assets.getImages(entry).map(({ image, thumbnail, credit }) => ({
+    url: image.url,
+    thumbnailUrl: thumbnail.url,
+    credit,
+  }));
 }
 
 export function createDestination(entry: DestinationEntry, assets: BuiltAssets): DraftDestination {

@@ -16,6 +16,8 @@ export interface MapLayer {
   isLabel?: boolean;
 }
 
+/** Only labels need the map's wide buffer; a shape needs half of the widest line. */
+const SHAPE_BUFFER_PX = 32;
 const POLYGON = '[mapnik::geometry_type] = polygon';
 const LINE = '[mapnik::geometry_type] = linestring';
 
@@ -52,6 +54,12 @@ export const SELECTORS = {
     basemap: selectRoads('highway', 'major_road'),
     schematic: matchKinds('main_street', 'bridge'),
   },
+  tunnel: {
+    basemap: {
+      layer: 'roads',
+      filter: `${matchKinds('highway', 'major_road')} and [is_tunnel] = true`,
+    },
+  },
   town: { basemap: { layer: 'places', filter: matchKinds('locality') } },
   district: { basemap: { layer: 'places', filter: matchKinds('macrohood', 'neighbourhood') } },
   schematicLabel: { schematic: matchKinds('label') },
@@ -67,29 +75,42 @@ function formatRule(filter: string, symbolizer: string): string {
   return `<Rule><Filter>${escapeXml(filter)}</Filter>${symbolizer}</Rule>`;
 }
 
-function formatLayer(name: string, rules: string, srs: string, parameters: string): string {
-  return `<Style name="${name}" filter-mode="first">${rules}</Style>
-    <Layer name="${name}" srs="${srs}">
-      <StyleName>${name}</StyleName><Datasource>${parameters}</Datasource>
-    </Layer>`;
+interface LayerData {
+  rules: string;
+  srs: string;
+  datasource: Record<string, string>;
 }
 
-/** Returns the layer's Mapnik XML, or nothing if `source` has no such features. */
-export function formatMapLayer(layer: MapLayer, name: string, source: MapSource): string {
+function selectLayerData(layer: MapLayer, source: MapSource): LayerData | null {
   const { selector, createSymbolizer, isLabel } = layer;
   if (source.sourceType === 'schematic') {
-    if (!selector.schematic) return '';
-    const rule = formatRule(selector.schematic, createSymbolizer('[name]'));
-    const parameters = formatParameters({ type: 'geojson', inline: source.geoJson });
-    return formatLayer(name, rule, 'epsg:4326', parameters);
+    if (!selector.schematic) return null;
+    return {
+      rules: formatRule(selector.schematic, createSymbolizer('[name]')),
+      srs: 'epsg:4326',
+      datasource: { type: 'geojson', inline: source.geoJson },
+    };
   }
-  if (!selector.basemap) return '';
+  if (!selector.basemap) return null;
   const { filter, layer: layerName } = selector.basemap;
   // `name` is Georgian, and is the fallback for features with no English name.
   const englishRule = isLabel
     ? formatRule(`${filter} and [name:en] != null`, createSymbolizer('[name:en]'))
     : '';
-  const rules = englishRule + formatRule(filter, createSymbolizer('[name]'));
-  const parameters = formatParameters({ type: 'tiles', file: source.file, layer: layerName });
-  return formatLayer(name, rules, 'epsg:3857', parameters);
+  return {
+    rules: englishRule + formatRule(filter, createSymbolizer('[name]')),
+    srs: 'epsg:3857',
+    datasource: { type: 'tiles', file: source.file, layer: layerName },
+  };
+}
+
+/** Returns the layer's Mapnik XML, or nothing if `source` has no such features. */
+export function formatMapLayer(layer: MapLayer, name: string, source: MapSource): string {
+  const data = selectLayerData(layer, source);
+  if (!data) return '';
+  const bufferSize = layer.isLabel ? '' : `buffer-size="${SHAPE_BUFFER_PX}"`;
+  return `<Style name="${name}" filter-mode="first">${data.rules}</Style>
+    <Layer name="${name}" srs="${data.srs}" ${bufferSize}>
+      <StyleName>${name}</StyleName><Datasource>${formatParameters(data.datasource)}</Datasource>
+    </Layer>`;
 }

@@ -1,22 +1,9 @@
+import { MAP_COLORS } from './mapColors.ts';
 import { type FeatureSelector, type MapLayer, SELECTORS, formatMapLayer } from './mapLayers.ts';
 import type { MapSource } from './mapSource.ts';
 
-const COLORS = {
-  land: '#10162E',
-  building: '#1A2242',
-  park: '#14302C',
-  water: '#123A66',
-  street: '#3A4670',
-  mainStreet: '#5A679A',
-  path: '#7783B0',
-  label: '#D5DAF0',
-  districtLabel: '#A3A9C2',
-  waterLabel: '#9CC2FF',
-  parkLabel: '#93C9B0',
-};
-
 /** Widths in points at zoom 17. */
-const LINE_WIDTHS = { mainStreet: 11, street: 6, river: 16 };
+const LINE_WIDTHS = { mainStreet: 10, street: 6, river: 16 };
 /** A line widens by this factor per zoom: less than 2, so that low zooms keep it visible. */
 const WIDTH_GROWTH = 1.5;
 
@@ -45,7 +32,7 @@ function createLine(
 }
 
 const LABEL_PLACEMENTS = {
-  line: 'placement="line" spacing="260" repeat-distance="180" max-char-angle-delta="28" margin="5"',
+  line: 'placement="line" spacing="260" repeat-distance="180" max-char-angle-delta="20" margin="5"',
   point: 'placement="point" wrap-width="80" wrap-before="true" margin="12" character-spacing="0.4"',
   area: 'placement="interior" wrap-width="70" wrap-before="true" margin="6" minimum-path-length="50"',
 };
@@ -57,7 +44,7 @@ interface LabelOptions extends Pick<MapLayer, 'minZoom' | 'maxZoom'> {
 }
 
 function createLabel(selector: FeatureSelector, options: LabelOptions): MapLayer {
-  const { placement, size, color = COLORS.label, minZoom, maxZoom } = options;
+  const { placement, size, color = MAP_COLORS.label, minZoom, maxZoom } = options;
   const fontSet = placement === 'point' ? 'semibold' : 'medium';
   return {
     selector,
@@ -66,7 +53,7 @@ function createLabel(selector: FeatureSelector, options: LabelOptions): MapLayer
     isLabel: true,
     createSymbolizer: (nameField) =>
       `<TextSymbolizer fontset-name="${fontSet}" size="${size}" fill="${color}"
-        halo-fill="${COLORS.land}" halo-radius="1.4" ${LABEL_PLACEMENTS[placement]}
+        halo-fill="${MAP_COLORS.land}" halo-radius="1.4" ${LABEL_PLACEMENTS[placement]}
       >${nameField}</TextSymbolizer>`,
   };
 }
@@ -75,29 +62,30 @@ function createLabel(selector: FeatureSelector, options: LabelOptions): MapLayer
 function listShapeLayers(zoom: number): MapLayer[] {
   const mainStreetWidth = getLineWidth('mainStreet', zoom);
   return [
-    createFill(SELECTORS.block, COLORS.building),
-    createFill(SELECTORS.park, COLORS.park),
-    createLine(SELECTORS.river, { color: COLORS.water, width: getLineWidth('river', zoom) }),
-    createFill(SELECTORS.water, COLORS.water),
-    createFill(SELECTORS.building, COLORS.building, 15),
+    createFill(SELECTORS.block, MAP_COLORS.building),
+    createFill(SELECTORS.park, MAP_COLORS.park),
+    createLine(SELECTORS.river, { color: MAP_COLORS.water, width: getLineWidth('river', zoom) }),
+    createFill(SELECTORS.water, MAP_COLORS.water),
+    createFill(SELECTORS.building, MAP_COLORS.building, 15),
     createLine(SELECTORS.path, {
-      color: COLORS.path,
+      color: MAP_COLORS.path,
       width: zoom >= 16 ? 1 : 0.7,
       minZoom: 14,
       dashes: '3,2.5',
     }),
+    createLine(SELECTORS.tunnel, { color: MAP_COLORS.street, width: mainStreetWidth }),
     createLine(SELECTORS.street, {
-      color: COLORS.street,
+      color: MAP_COLORS.street,
       width: getLineWidth('street', zoom),
       minZoom: 12,
     }),
-    createLine(SELECTORS.mainStreet, { color: COLORS.mainStreet, width: mainStreetWidth }),
+    createLine(SELECTORS.mainStreet, { color: MAP_COLORS.mainStreet, width: mainStreetWidth }),
   ];
 }
 
 /** In order of priority: a label is dropped where it collides with an earlier one. */
 function listLabelLayers(zoom: number): MapLayer[] {
-  const color = COLORS.districtLabel;
+  const color = MAP_COLORS.districtLabel;
   return [
     createLabel(SELECTORS.town, { placement: 'point', size: 13, maxZoom: 13 }),
     createLabel(SELECTORS.schematicLabel, { placement: 'point', size: 12.5, maxZoom: 14 }),
@@ -119,19 +107,19 @@ function listLabelLayers(zoom: number): MapLayer[] {
     createLabel(SELECTORS.river, {
       placement: 'line',
       size: 11,
-      color: COLORS.waterLabel,
+      color: MAP_COLORS.waterLabel,
       minZoom: 11,
     }),
     createLabel(SELECTORS.waterName, {
       placement: 'area',
       size: 11,
-      color: COLORS.waterLabel,
+      color: MAP_COLORS.waterLabel,
       minZoom: 12,
     }),
     createLabel(SELECTORS.parkName, {
       placement: 'area',
       size: 11,
-      color: COLORS.parkLabel,
+      color: MAP_COLORS.parkLabel,
       minZoom: 14,
     }),
   ];
@@ -148,7 +136,7 @@ export function createMapStyle(source: MapSource, zoom: number): string {
   const layers = [...listShapeLayers(zoom), ...listLabelLayers(zoom)]
     .filter(({ minZoom = 0, maxZoom = Infinity }) => zoom >= minZoom && zoom <= maxZoom)
     .map((layer, index) => formatMapLayer(layer, `layer-${index}`, source));
-  return `<Map srs="epsg:3857" background-color="${COLORS.land}">
+  return `<Map srs="epsg:3857" background-color="${MAP_COLORS.land}">
     ${formatFontSet('medium', 'Medium')}${formatFontSet('semibold', 'SemiBold')}
     ${layers.join('')}
   </Map>`;

@@ -2,10 +2,12 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { MAP_PALETTE } from './mapColors.ts';
+
 type Callback<Result> = (error: Error | null, result: Result) => void;
 
 interface MapnikImageView {
-  encode(format: string, callback: Callback<Buffer>): void;
+  encode(format: string, options: { palette: object }, callback: Callback<Buffer>): void;
 }
 
 export interface MapnikImage {
@@ -27,6 +29,7 @@ interface MapnikMap {
 interface Mapnik {
   Map: new (width: number, height: number) => MapnikMap;
   Image: new (width: number, height: number) => MapnikImage;
+  Palette: new (colors: Buffer, layout: 'rgb') => object;
   register_default_input_plugins(): void;
   register_fonts(directory: string): void;
 }
@@ -40,7 +43,12 @@ export interface RenderRequest {
 }
 
 /** A smaller buffer breaks labels at the edges of a metatile. */
-export const RENDER_SETTINGS = { scale: 2, bufferPx: 1024, format: 'png8:m=h:c=32:t=0' };
+export const RENDER_SETTINGS = {
+  scale: 2,
+  bufferPx: 1024,
+  format: 'png8:t=0:z=7',
+  palette: MAP_PALETTE,
+};
 
 const FONT_PACKAGES = ['@expo-google-fonts/noto-sans', '@expo-google-fonts/noto-sans-georgian'];
 const FONT_WEIGHTS = ['500Medium', '600SemiBold'];
@@ -78,5 +86,8 @@ export function encodePng(
   area: { x: number; y: number; width: number; height: number },
 ): Promise<Buffer> {
   const view = image.view(area.x, area.y, area.width, area.height);
-  return promisify(view.encode.bind(view))(RENDER_SETTINGS.format);
+  const colors = Buffer.from(RENDER_SETTINGS.palette.join('').replaceAll('#', ''), 'hex');
+  // A palette caches its lookups without a lock, so concurrent encodings cannot share one.
+  const palette = new (loadMapnik().Palette)(colors, 'rgb');
+  return promisify(view.encode.bind(view))(RENDER_SETTINGS.format, { palette });
 }

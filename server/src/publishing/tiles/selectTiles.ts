@@ -19,8 +19,8 @@ export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 17;
 /** A 512 px tile is shown at 256 points. */
 export const TILE_SIZE_PT = 256;
-/** The radius doubles with each lower zoom, so it is the same on the screen at every zoom. */
-const MAX_ZOOM_RADIUS_M = 150;
+/** How far from a sight or route the two highest zooms reach. It doubles with each lower zoom. */
+const DETAIL_RADIUS_M = 150;
 /** Nobody follows a road between towns at street zoom. Its stops still get every zoom. */
 const MAX_DRIVE_ROUTE_ZOOM = 14;
 const SCREEN_SIZE_PT = { width: 430, height: 932 };
@@ -89,7 +89,8 @@ function listTilesAroundRoute(path: Coordinate[], z: number): Tile[] {
 
 function listTilesNearPoint(point: Coordinate, z: number): Tile[] {
   const latitudeLengthM = EQUATOR_LENGTH_M * Math.cos((point.lat * Math.PI) / 180);
-  const radiusPt = (MAX_ZOOM_RADIUS_M / latitudeLengthM) * TILE_SIZE_PT * 2 ** MAX_ZOOM;
+  const radiusPt =
+    (DETAIL_RADIUS_M / latitudeLengthM) * TILE_SIZE_PT * 2 ** Math.max(z, MAX_ZOOM - 1);
   const [x, y] = projectPoint(point, z);
   const getGapPt = (position: number, tileIndex: number): number =>
     Math.max(0, tileIndex * TILE_SIZE_PT - position, position - (tileIndex + 1) * TILE_SIZE_PT);
@@ -113,7 +114,7 @@ function densifyPath(path: Coordinate[], spacingM: number): Coordinate[] {
 function selectTilesAtZoom({ bbox, overviewZoom, sights, routes }: Coverage, z: number): Tile[] {
   const routePoints = routes
     .filter(({ travelMode }) => travelMode === 'walk' || z <= MAX_DRIVE_ROUTE_ZOOM)
-    .flatMap(({ path }) => densifyPath(path, MAX_ZOOM_RADIUS_M / 5));
+    .flatMap(({ path }) => densifyPath(path, DETAIL_RADIUS_M / 5));
   const overviewTiles =
     z <= overviewZoom
       ? [...listTilesInBoundingBox(bbox, z), ...listTilesOnScreen(projectBoundingBox(bbox, z), z)]
