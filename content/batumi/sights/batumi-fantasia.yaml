@@ -10,7 +10,7 @@ sightType: artwork
 lat: 41.6501
 lng: 41.62528
 osmId: way/423943865
-illustration: artwork-3
+illustration: batumi-fantasia
 description:
   en: |-
     Officially this is Café Fantasia, but nobody in Batumi calls it anything except the Octopus. Walk all the way round. The creature's arms form the arches, its body is the roof, and the longer you look, the more sea life you find swimming over it. Every curve is covered in small pieces of coloured glass, set by hand.

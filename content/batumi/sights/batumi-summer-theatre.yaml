@@ -7,7 +7,7 @@ lat: 41.65357
 lng: 41.63289
 osmId: way/423943880
 radiusM: 60
-illustration: theatre-2
+illustration: batumi-summer-theatre
 description:
   en: |-
     After so much steel and glass, here is a building that looks as though it was cut out with a fretsaw. Go close and study the woodwork: the great round windows, the carved ornament, the patterns of lighter and darker timber. This is the language of the Georgian balcony, enlarged until it can hold an audience.

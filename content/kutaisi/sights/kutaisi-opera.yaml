@@ -9,7 +9,7 @@ lat: 42.27089
 lng: 42.70224
 osmId: way/354075551
 radiusM: 45
-illustration: theatre-1
+illustration: kutaisi-opera
 description:
   en: |-
     Start with the roofline, where a row of classical figures stands against the sky like a chorus waiting for its cue. It takes confidence for a town of this size to keep an opera and ballet company, and Kutaisi has had one since 1969. But people here were singing in harmony long before they had a stage. Imeretian town songs, in three parts with a guitar, took a good deal from Italian opera and made it local.

@@ -9,7 +9,7 @@ lat: 42.27245
 lng: 42.70558
 osmId: way/1181768304
 radiusM: 45
-illustration: theatre-2
+illustration: meskhishvili-theatre
 photos:
   - file: meskhishvili-theatre-1.jpg
     author: Alexkom000

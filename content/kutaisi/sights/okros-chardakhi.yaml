@@ -9,7 +9,7 @@ sightType: palace
 lat: 42.26999
 lng: 42.70061
 osmId: way/1181029627
-illustration: palace-1
+illustration: okros-chardakhi
 description:
   en: |-
     It looks like a comfortable riverside house, and you may need persuading that it was a royal palace. The name means the Golden Marquee. What stands here is the surviving piece of a much larger residence of the kings of Imereti, which once spread along this bank with halls, gardens and a court church. Russian envoys who were received in the seventeenth century described walls painted with royal battles.

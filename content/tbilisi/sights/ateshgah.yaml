@@ -11,7 +11,7 @@ lat: 41.68886
 lng: 44.8056
 osmId: way/1206891444
 radiusM: 45
-illustration: archaeology-1
+illustration: ateshgah
 description:
   en: |-
     It is easy to walk past this plain brick cube, wedged among the houses under a modern transparent roof. Yet it may be the oldest religious building in Tbilisi. Ateshgah is Persian for a place of fire, and this is believed to be a Zoroastrian temple, from the centuries when the Sasanian kings of Iran were the overlords of eastern Georgia. Its exact age is unknown; the fifth to seventh centuries is the usual estimate.

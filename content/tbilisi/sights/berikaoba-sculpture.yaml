@@ -10,7 +10,7 @@ lat: 41.69646
 lng: 44.80679
 osmId: node/5602478671
 radiusM: 40
-illustration: square-2
+illustration: berikaoba-sculpture
 description:
   en: |-
     Walk right round this ring of bronze dancers, because it has no front. Knees fly up, bodies bend backwards, and the whole circle seems about to spin off into the traffic. The sculptor is Avtandil Monaselidze, and his subject is one of the oldest kinds of theatre in Georgia.

@@ -12,7 +12,7 @@ lat: 41.68931
 lng: 44.80417
 osmId: way/26340672
 radiusM: 45
-illustration: street-1
+illustration: betlemi-quarter
 photos:
   - file: betlemi-1.jpg
     author: Aleksey Muhranoff

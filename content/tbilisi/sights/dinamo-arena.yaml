@@ -10,7 +10,7 @@ lat: 41.72303
 lng: 44.78979
 osmId: relation/17823425
 radiusM: 180
-illustration: architecture-2
+illustration: dinamo-arena
 description:
   en: |-
     This concrete bowl, rebuilt in 1976, holds two kinds of Georgian ecstasy. The first is football. Dinamo Tbilisi played with a dash that made them the Brazilians of the Soviet league. They beat Liverpool three-nil here in 1979, and two years later won the European Cup Winners' Cup. In March 2024, on this pitch, the national team beat Greece on penalties to reach its first major tournament, and the city did not sleep.

@@ -10,7 +10,7 @@ lat: 41.68977
 lng: 44.79965
 osmId: relation/2139317
 radiusM: 30
-illustration: architecture-1
+illustration: kalantarov-house
 description:
   en: |-
     Horseshoe arches, striped walls, a cornice like a row of tiny prayer niches: a piece of Moorish Spain seems to have landed on this corner. The house was built in 1908 for the merchant Mikhail Kalantarov, by the local architect Ghazar Sarkisyan. If it reminds you of the opera house on Rustaveli Avenue, the neighbours have an explanation. Their legend says that Kalantarov was in love with a singer, who would accept him only if he built her a home as splendid as her theatre.

@@ -10,7 +10,7 @@ lat: 41.69084
 lng: 44.80846
 osmId: node/2852227746
 radiusM: 40
-illustration: artwork-1
+illustration: parajanov-monument
 description:
   en: |-
     A stout, bearded man is flying out of the wall, arms spread and coat flapping. This is the film director Sergei Parajanov, and the pose is no invention. His friend Yuri Mechitov photographed him leaping across a Tbilisi street, and in 2004 the sculptor Vazha Mikaberidze turned that split second into bronze.

@@ -9,7 +9,7 @@ sightType: monument
 lat: 41.68881
 lng: 44.8124
 osmId: node/4764800106
-illustration: monument-3
+illustration: pirosmani-monument
 description:
   en: |-
     Most great men get a horse or a pedestal. Georgia's best-loved painter is on his knees, holding a lamb to his chest. The sculptor Elguja Amashukeli understood his subject. Niko Pirosmani, Nikala to his friends, was a peasant orphan from Kakheti who came to the city as a servant. He tried being a railway brakeman, and then a dairy shopkeeper, and failed at both.

@@ -10,7 +10,7 @@ lat: 41.70568
 lng: 44.78791
 osmId: node/5600371936
 radiusM: 60
-illustration: architecture-2
+illustration: stamba
 description:
   en: |-
     The word stamba means printing house, and for much of the twentieth century this block thundered day and night, turning out the newspapers of Communist Georgia. When the party went, so did the print runs. The building stood half empty until it reopened in 2018, as a hotel that is also an unofficial arts centre.

@@ -9,7 +9,7 @@ lat: 41.69068
 lng: 44.80771
 osmId: node/1431846214
 radiusM: 35
-illustration: artwork-1
+illustration: tamada-statue
 description:
   en: |-
     This seated man with a drinking horn looks like a piece of modern sculpture, with his smooth limbs and his faraway stare. He is actually a giant copy. The original would fit in the palm of your hand. It was cast in bronze around the seventh century BC, and dug up at Vani in western Georgia, in the land that the Greeks called Colchis.

@@ -11,7 +11,7 @@ sightType: square
 lat: 41.68992
 lng: 44.80928
 osmId: way/1023702744
-illustration: square-1
+illustration: tbilisi-meidan
 description:
   en: |-
     Take away the taxis, and fill this space with camels. For centuries Meidan was the main bazaar of Tbilisi, squeezed between the fortress above and the river crossing below. Caravans came in from Tabriz, Yerevan and the Black Sea ports. Silk, carpets and dried fruit changed hands beside Kakhetian wine, which travelled in whole buffalo skins with the legs sticking out. A good trader could haggle in Georgian, Armenian, Azerbaijani and Persian.

@@ -11,7 +11,7 @@ lat: 41.69831
 lng: 44.79881
 osmId: way/56677915
 radiusM: 55
-illustration: gallery-1
+illustration: tbilisi-national-gallery
 description:
   en: |-
     This hall was built in the 1880s as a Temple of Glory, to show off the trophies of Russia's Caucasian wars. In 1920 the painter Dimitri Shevardnadze turned it into a national gallery. He spent his life rescuing Georgian art, and lost it in 1937, after opposing a plan to demolish Metekhi church. The church is still standing.

@@ -10,7 +10,7 @@ lat: 41.6902
 lng: 44.79968
 osmId: way/163798516
 radiusM: 30
-illustration: palace-1
+illustration: writers-house
 photos:
   - file: writers-house-1.jpg
     author: Tamar kurtanidze
