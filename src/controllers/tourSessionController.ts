@@ -77,7 +77,8 @@ export function createTourSessionController(
     const options = { defaultRadiusM: radiusM, deliveredAtMs: Date.now() };
     for (const stopId of findTriggeredStopIds(fixes, stops, options)) {
       services.device.playHaptic('arrival');
-      playback.enqueue(stopId);
+      // A stop that was started by hand may still be loading.
+      if (stores.player.getState().track?.sightId !== stopId) playback.enqueue(stopId);
       markReached(stopId);
     }
   }

@@ -4,12 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { colors } from './tokens';
 
-/** Fades the lower part of the image under it into the background, so that a title is legible. */
-export function Fade(): ReactElement {
+/**
+ * Darkens the lower part of the image under it, so that a title is legible. Unless `isPartial`
+ * is set, the image's bottom edge disappears into the background.
+ */
+export function Fade({ isPartial = false }: { isPartial?: boolean }): ReactElement {
   return (
     <LinearGradient
-      colors={[colors.clear, colors.scrim, colors.background]}
-      locations={[0.45, 0.86, 1]}
+      colors={[colors.clear, colors.scrim, isPartial ? colors.scrim : colors.background]}
+      locations={[0.55, 0.9, 1]}
       style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
     />
   );

@@ -75,3 +75,27 @@ export function getVisibleBoundingBox(camera: Camera, viewport: Viewport): Bound
 export function getZoomForSpan(longitudeDelta: number, width: number): number {
   return Math.log2((360 * width) / (longitudeDelta * WORLD_SIZE_PT));
 }
+
+/** Adds a quarter of the width and height on each side. */
+export function widenBoundingBox([west, south, east, north]: BoundingBox): BoundingBox {
+  const lngMargin = (east - west) / 4;
+  const latMargin = (north - south) / 4;
+  return [west - lngMargin, south - latMargin, east + lngMargin, north + latMargin];
+}
+
+/** Whether `coordinate` is in the middle half of the uncovered part of the viewport. */
+export function isNearCameraCenter(
+  coordinate: Coordinate,
+  camera: Camera,
+  viewport: Viewport,
+  padding: ViewportPadding,
+): boolean {
+  const worldSizePt = WORLD_SIZE_PT * 2 ** camera.zoom;
+  const center = projectCoordinate(camera.center);
+  const idealCenter = projectCoordinate(centerCamera(coordinate, camera.zoom, padding).center);
+  const uncoveredHeight = viewport.height - padding.top - padding.bottom;
+  return (
+    Math.abs(idealCenter.x - center.x) * worldSizePt <= viewport.width / 4 &&
+    Math.abs(idealCenter.y - center.y) * worldSizePt <= uncoveredHeight / 4
+  );
+}

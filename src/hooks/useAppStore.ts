@@ -4,11 +4,13 @@ import type { Stores } from '@/store';
 
 import { useApp } from './useApp';
 
+type States = { [Name in keyof Stores]: ExtractState<Stores[Name]> };
+
 /** Re-renders when the value that `selector` picks from the store called `name` changes. */
-export function useAppStore<Name extends keyof Stores, Value>(
+export function useAppStore<Name extends keyof States, Value>(
   name: Name,
-  selector: (state: ExtractState<Stores[Name]>) => Value,
+  selector: (state: States[Name]) => Value,
 ): Value {
-  const store = useApp().stores[name] as StoreApi<ExtractState<Stores[Name]>>;
-  return useStore(store, selector);
+  const stores: { [Key in keyof States]: StoreApi<States[Key]> } = useApp().stores;
+  return useStore<StoreApi<States[Name]>, Value>(stores[name], selector);
 }

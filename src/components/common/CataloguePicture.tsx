@@ -11,10 +11,15 @@ interface CataloguePictureProps {
   url: string;
   /** Size and corner classes. */
   className: string;
+  isBlurred?: boolean;
 }
 
 /** A decorative image over a placeholder, which stays visible when the image cannot load. */
-export function CataloguePicture({ url, className }: CataloguePictureProps): ReactElement {
+export function CataloguePicture({
+  url,
+  className,
+  isBlurred,
+}: CataloguePictureProps): ReactElement {
   const uri = useMediaUri(url);
   const isDownloaded = useIsDownloaded(url);
   const isOnline = useIsOnline();
@@ -27,6 +32,7 @@ export function CataloguePicture({ url, className }: CataloguePictureProps): Rea
         source={{ uri }}
         recyclingKey={url}
         cachePolicy={isDownloaded ? 'memory' : 'memory-disk'}
+        blurRadius={isBlurred ? 6 : 0}
         transition={150}
         accessibilityLabel=""
         style={StyleSheet.absoluteFill}

@@ -6,9 +6,18 @@ import { IconTile } from '@/design-system';
 
 import { CataloguePicture } from './CataloguePicture';
 
-/** The 56 pt picture at the start of a row: the first of a record's `images`. */
-export function Thumbnail({ images }: { images: CatalogueImage[] }): ReactElement {
+const SIZES = { small: 'h-11 w-11', regular: 'h-14 w-14' };
+
+interface ThumbnailProps {
+  images: CatalogueImage[];
+  size?: keyof typeof SIZES;
+}
+
+/** The picture at the start of a row: the first of a record's `images`. */
+export function Thumbnail({ images, size = 'regular' }: ThumbnailProps): ReactElement {
   const [image] = images;
   if (!image) return <IconTile icon="image" />;
-  return <CataloguePicture url={image.thumbnailUrl} className="h-14 w-14 rounded-thumbnail" />;
+  return (
+    <CataloguePicture url={image.thumbnailUrl} className={`rounded-thumbnail ${SIZES[size]}`} />
+  );
 }

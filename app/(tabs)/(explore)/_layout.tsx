@@ -1,0 +1,3 @@
+export { ExploreNavigator as default } from '@/components/navigation/ExploreNavigator';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,4 @@
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+export { RootNavigator as default } from '@/components/navigation/RootNavigator';
+
+export const unstable_settings = { anchor: '(tabs)' };

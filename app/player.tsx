@@ -1,0 +1,1 @@
+export { TourPlayerScreen as default } from '@/components/session/TourPlayerScreen';

@@ -1,0 +1,104 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { type Coordinate, type Destination, isInsideBoundingBox } from '@ambavi/contract';
+
+import {
+  type Camera,
+  centerCamera,
+  fitCamera,
+  type ViewportPadding,
+  widenBoundingBox,
+} from '@/domain/camera';
+import { useApp } from '@/hooks/useApp';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useTileSource } from '@/hooks/useTileSource';
+import type { MapHandle } from '@/services/map';
+
+import { MapAttribution } from './MapAttribution';
+import { MapContext } from './mapContext';
+
+export interface DestinationMapHandle {
+  fit(coordinates: Coordinate[]): void;
+  centerOn(coordinate: Coordinate, zoom: number): void;
+}
+
+export interface DestinationMapProps {
+  ref?: Ref<DestinationMapHandle>;
+  destination: Destination;
+  /** The non-empty points that the first camera shows. */
+  initialCoordinates: Coordinate[];
+  padding: ViewportPadding;
+  /** How much of the map's bottom a sheet covers; the attribution sits above that. */
+  bottomInset?: number;
+  /** The size of a map that does not fill the window. Such a preview takes no gestures. */
+  previewSize?: { width: number; height: number };
+  onUserGesture?: () => void;
+  /** Layers: `PinLayer`, `RouteLine`, `UserDot`. */
+  children: ReactNode;
+}
+
+/** A destination's map, on its installed tiles where there are any. */
+export function DestinationMap({
+  ref,
+  destination,
+  padding,
+  ...props
+}: DestinationMapProps): ReactElement {
+  const { map } = useApp().services;
+  const windowSize = useWindowDimensions();
+  const viewport = props.previewSize ?? windowSize;
+  const mapRef = useRef<MapHandle>(null);
+  const [camera, setCamera] = useState(() =>
+    fitCamera(props.initialCoordinates, viewport, padding),
+  );
+  const isOnline = useIsOnline();
+  const isOutsideRegion =
+    !props.previewSize && !isInsideBoundingBox(camera.center, widenBoundingBox(destination.bbox));
+  const { tileSource, sourceKey, attribution } = useTileSource(
+    destination,
+    isOnline && isOutsideRegion,
+  );
+
+  function moveTo(nextCamera: Camera): void {
+    mapRef.current?.moveTo(nextCamera);
+  }
+
+  function handleCameraChange(nextCamera: Camera, isUserGesture: boolean): void {
+    setCamera(nextCamera);
+    if (isUserGesture) props.onUserGesture?.();
+  }
+
+  useImperativeHandle(ref, () => ({
+    fit: (coordinates) => moveTo(fitCamera(coordinates, viewport, padding)),
+    centerOn: (coordinate, zoom) => moveTo(centerCamera(coordinate, zoom, padding)),
+  }));
+
+  return (
+    <View className="absolute inset-0 bg-land">
+      <MapContext value={{ camera, viewport, moveTo }}>
+        <map.View
+          key={sourceKey}
+          ref={mapRef}
+          tileSource={tileSource}
+          initialCamera={camera}
+          isInteractive={!props.previewSize}
+          onCameraChange={handleCameraChange}
+        >
+          {props.children}
+        </map.View>
+      </MapContext>
+      <MapAttribution
+        attribution={tileSource.kind === 'online' && !isOnline ? 'notDownloaded' : attribution}
+        bottomInset={props.bottomInset ?? 0}
+      />
+    </View>
+  );
+}

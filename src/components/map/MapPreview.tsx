@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import type { Coordinate, Destination } from '@ambavi/contract';
+
+import { AppText, Icon, SCREEN_MARGIN } from '@/design-system';
+import { useTranslator } from '@/hooks/useTranslator';
+
+import { DestinationMap } from './DestinationMap';
+
+const DEFAULT_HEIGHT = 150;
+const PADDING = { top: 20, bottom: 20, horizontal: 24 };
+
+interface MapPreviewProps {
+  destination: Destination;
+  /** The non-empty points to show. The camera follows when they change. */
+  coordinates: Coordinate[];
+  height?: number;
+  /** Opens the full map. */
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+/** A card as wide as the screen's content, with a still map. */
+export function MapPreview({
+  destination,
+  coordinates,
+  height = DEFAULT_HEIGHT,
+  onPress,
+  children,
+}: MapPreviewProps): ReactElement {
+  const { t } = useTranslator();
+  const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const cameraKey = coordinates
+    .map(({ lat, lng }) => `${lat},${lng}`)
+    .sort()
+    .join();
+  return (
+    <View className="overflow-hidden rounded-card" style={{ height }}>
+      <View aria-hidden className="pointer-events-none absolute inset-0">
+        <DestinationMap
+          key={cameraKey}
+          destination={destination}
+          initialCoordinates={coordinates}
+          padding={PADDING}
+          previewSize={{ width, height }}
+        >
+          {children}
+        </DestinationMap>
+      </View>
+      {onPress && (
+        <Pressable
+          role="button"
+          onPress={onPress}
+          className="flex-1 items-end p-2 active:bg-background/30"
+        >
+          <View className="flex-row items-center gap-1.5 rounded-full bg-background/80 px-3 py-1.5">
+            <Icon name="maximize-2" size={13} />
+            <AppText variant="caption" weight="semibold" color="text">
+              {t('destination.openMap')}
+            </AppText>
+          </View>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/components/layout/BackButton';
+import { Button, ConfirmSheet } from '@/design-system';
+import { useApp } from '@/hooks/useApp';
+import { useLoadedSight } from '@/hooks/useLoadedSight';
+import { useReachedStopIds } from '@/hooks/useRunningTour';
+import { useTranslator } from '@/hooks/useTranslator';
+
+export function SessionActions({ isComplete }: { isComplete: boolean }): ReactElement {
+  const { playback, tourSession } = useApp().controllers;
+  const { t } = useTranslator();
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const lastReachedId = useReachedStopIds().at(-1);
+  const replayId = useLoadedSight()?.id ?? lastReachedId;
+
+  function endTour(): void {
+    navigateBack();
+    tourSession.end();
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        icon="repeat"
+        label={t('session.replay')}
+        className="grow"
+        isDisabled={!replayId}
+        onPress={() => replayId && playback.play(replayId, 0)}
+      />
+      <Button
+        icon="skip-forward"
+        label={t('session.skip')}
+        className="grow"
+        isDisabled={isComplete}
+        onPress={tourSession.skip}
+      />
+      <Button
+        variant="danger"
+        label={t('session.end')}
+        className="grow"
+        onPress={() => setIsConfirmingEnd(true)}
+      />
+      {isConfirmingEnd && (
+        <ConfirmSheet
+          title={t('session.endTitle')}
+          body={t('session.endBody')}
+          confirmLabel={t('session.end')}
+          onConfirm={endTour}
+          onClose={() => setIsConfirmingEnd(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import type { Tour } from '@ambavi/contract';
+
+import { Button, ConfirmSheet } from '@/design-system';
+import { useApp } from '@/hooks/useApp';
+import { useRunningTour } from '@/hooks/useRunningTour';
+import { useTranslator } from '@/hooks/useTranslator';
+
+export function StartTourButton({ tour }: { tour: Tour }): ReactElement {
+  const { tourSession } = useApp().controllers;
+  const { t, localize } = useTranslator();
+  const runningTour = useRunningTour();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isThisTourRunning = runningTour?.id === tour.id;
+
+  function startTour(): void {
+    tourSession.start(tour);
+    router.navigate('/player');
+  }
+
+  function handlePress(): void {
+    if (isThisTourRunning) router.navigate('/player');
+    else if (runningTour) setIsConfirming(true);
+    else startTour();
+  }
+
+  return (
+    <>
+      <Button
+        variant="primary"
+        icon="headphones"
+        label={t(isThisTourRunning ? 'tour.resume' : 'tour.start')}
+        onPress={handlePress}
+      />
+      {isConfirming && runningTour && (
+        <ConfirmSheet
+          title={t('tour.replaceTitle')}
+          body={t('tour.replaceBody', { title: localize(runningTour.title) })}
+          confirmLabel={t('session.end')}
+          onConfirm={startTour}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
