@@ -4,6 +4,7 @@ import { md5 } from 'js-md5';
 import type { FileService } from '@/services/files';
 
 import { concatenateBytes, encodeContent } from './bytes';
+import { findDescendants, listChildren } from './filePaths';
 
 export interface FakeFiles extends FileService {
   /** Every file's bytes, by path. */
@@ -39,10 +40,6 @@ export function createFakeFiles(contents = new Map<string, Uint8Array>()): FakeF
     contents.set(path, bytes);
   }
 
-  function findDescendants(directoryPath: string): string[] {
-    return [...contents.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
-  }
-
   const files: FakeFiles = {
     contents,
     rootUri: 'file:///documents/',
@@ -63,14 +60,10 @@ export function createFakeFiles(contents = new Map<string, Uint8Array>()): FakeF
       contents.set(toPath, bytes);
     },
     async remove(path) {
-      for (const removedPath of [path, ...findDescendants(path)]) contents.delete(removedPath);
+      for (const removedPath of [path, ...findDescendants(contents.keys(), path)])
+        contents.delete(removedPath);
     },
-    async list(directoryPath) {
-      const childNames = findDescendants(directoryPath).flatMap((path) =>
-        path.slice(directoryPath.length + 1).split('/', 1),
-      );
-      return [...new Set(childNames)];
-    },
+    list: async (directoryPath) => listChildren(contents.keys(), directoryPath),
     getFreeSpaceBytes: async () => capacityBytes - getUsedBytes(),
   };
   return files;
