@@ -6,7 +6,7 @@ import path from 'node:path';
 import type { Database } from '../database/connection.ts';
 import { withPublisherLock } from '../database/locks.ts';
 import { readMediaReferencedSince } from '../database/mediaReferences.ts';
-import { readCursor } from '../database/publishedState.ts';
+import { readPublishedCatalogue } from '../database/publishedState.ts';
 import { getMediaLayout } from '../mediaLayout.ts';
 import { removeInvalidEntries } from './media/buildCache.ts';
 import { getMetatileCacheDirectory } from './tiles/renderTiles.ts';
@@ -50,7 +50,7 @@ export function pruneMedia(
   const layout = getMediaLayout(mediaDirectory);
   const cutoff = new Date(now.getTime() - RETENTION_MS);
   return withPublisherLock(database, async () => {
-    if ((await readCursor(database)) === null) {
+    if ((await readPublishedCatalogue(database)).cursor === null) {
       throw new Error(
         'The database has no publication, so all media looks unused. Check DATABASE_URL.',
       );
