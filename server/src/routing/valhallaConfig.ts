@@ -36,7 +36,8 @@ export function createValhallaConfig(graphDirectory: string): Record<string, unk
         mvt_max_age: '1800',
       },
     },
-    thor: {},
+    // How long, in seconds of cost, the search continues after its two halves meet.
+    thor: { bidirectional_astar: { threshold_delta: 60 } },
     meili: {
       mode: 'auto',
       customizable: [],
