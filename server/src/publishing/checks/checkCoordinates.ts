@@ -9,7 +9,7 @@ import {
 } from '../content/contentError.ts';
 import { countOverviewTiles } from '../tiles/selectTiles.ts';
 
-const GEORGIA_BBOX: BoundingBox = [39.8, 40.9, 46.9, 43.7];
+export const GEORGIA_BBOX: BoundingBox = [39.8, 40.9, 46.9, 43.7];
 const MAX_OVERVIEW_TILE_COUNT = 1000;
 
 interface LocatedField {

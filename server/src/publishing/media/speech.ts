@@ -37,6 +37,8 @@ export function createSpeechRequest(text: string, language: Language): SpeechReq
 export function createSpeechPool(): Piscina<SpeechRequest, Speech> {
   return new Piscina({
     filename: new URL('speechWorker.js', import.meta.url).href,
+    // The inherited TypeScript loader would only slow each worker's start.
+    execArgv: [],
     minThreads: 0,
     maxThreads: availableParallelism(),
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
