@@ -21,6 +21,8 @@ import { createPurchaseStore, type PurchaseState } from './purchaseStore';
 import { openSettingsStore, type Settings } from './settingsStore';
 import { createStorageIssueStore, type StorageIssueStore } from './storageIssueStore';
 import { openTourSessionStore, type TourSessionState } from './tourSessionStore';
+import { openTripLegStore, type TripLegState } from './tripLegStore';
+import { openTripStore, type TripState } from './tripStore';
 
 export interface Stores {
   storageIssues: StorageIssueStore;
@@ -28,6 +30,8 @@ export interface Stores {
   entitlements: PersistedStore<EntitlementState>;
   playbackLog: PersistedStore<PlaybackLog>;
   tourSession: PersistedStore<TourSessionState>;
+  trips: PersistedStore<TripState>;
+  tripLegs: PersistedStore<TripLegState>;
   packTransfers: PersistedStore<PackTransferState>;
   packs: StoreApi<PackStoreState>;
   catalogue: StoreApi<CatalogueState>;
@@ -47,6 +51,8 @@ export async function openStores(services: Services): Promise<Stores> {
     entitlements: await openEntitlementStore(persistence),
     playbackLog: await openPlaybackLogStore(persistence),
     tourSession: await openTourSessionStore(persistence),
+    trips: await openTripStore(persistence),
+    tripLegs: await openTripLegStore(persistence),
     packTransfers: await openPackTransferStore(persistence),
     packs: createPackStore(),
     catalogue: createCatalogueStore(),

@@ -19,4 +19,5 @@ export { tabs } from './tabs';
 export { themes } from './themes';
 export { tipCategories } from './tipCategories';
 export { tour } from './tour';
+export { trips } from './trips';
 export { units } from './units';
