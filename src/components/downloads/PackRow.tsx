@@ -24,7 +24,7 @@ export function PackRow({ packRef }: { packRef: PackRef }): ReactElement {
   const languageName = LANGUAGE_NAMES[packRef.lang];
   const isStateInSectionTitle =
     status.state === 'done' || (status.state === 'none' && status.isPublished);
-  const ownerPath = packRef.packType === 'tour' ? 'tour' : 'destination';
+  const ownerPath = packRef.packType === 'tour' ? 'tours' : 'destinations';
   return (
     <View>
       <Row
