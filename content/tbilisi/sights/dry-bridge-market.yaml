@@ -24,19 +24,19 @@ description:
 
     The market grew out of disaster. When the Soviet economy collapsed, salaries and savings turned to nothing, and professors and engineers came here to lay the family china on a blanket. Some never left. Today you can browse medals, cameras, daggers, gramophones, drinking horns and enough chandelier crystals to rebuild an opera house.
 
-    It is also the largest gallery in town, and the only one with no curator. In the garden beside the bridge, painters hang their canvases from lines and railings, and play backgammon while they wait. There are pomegranates by the hundred and Pirosmanis finished last Tuesday, but academy-trained artists sell here too, and now and then something will stop you in your tracks. The person who made it is probably standing next to you. Ask about it first, and bargain afterwards.
+    It is also an open-air gallery with no curator. In the garden beside the bridge, painters hang their canvases from lines and railings, and play backgammon while they wait. There are pomegranates by the hundred and Pirosmanis finished last Tuesday, but academy-trained artists sell here too, and now and then something will stop you in your tracks. The person who made it is probably standing next to you. Ask about it first, and bargain afterwards.
   ru: |-
     Мост сухой, потому что у него отняли реку. В середине девятнадцатого века итальянец Джованни Скудиери перекинул его через рукав Куры. В тридцатые годы рукав осушили и превратили в дорогу, и с тех пор под аркой текут машины.
 
     Рынок вырос из беды. Когда рухнула советская экономика, зарплаты и сбережения обратились в ничто, и профессора с инженерами вышли раскладывать на одеялах семейный фарфор. Некоторые так и остались. Сегодня здесь ордена, фотоаппараты, кинжалы, граммофоны, рога для вина и столько хрустальных подвесок, что хватит на оперный театр.
 
-    Это ещё и самая большая галерея города, единственная без куратора. В сквере у моста художники развешивают холсты и в ожидании играют в нарды. Тут сотни гранатов и Пиросмани, законченные в прошлый вторник, но торгуют и выпускники Академии, и порой перед какой-нибудь работой застываешь. Автор, скорее всего, стоит рядом. Сначала расспросите, потом торгуйтесь.
+    Это ещё и галерея под открытым небом, где обходятся без куратора. В сквере у моста художники развешивают холсты и в ожидании играют в нарды. Тут сотни гранатов и Пиросмани, законченные в прошлый вторник, но торгуют и выпускники Академии, и порой перед какой-нибудь работой застываешь. Автор, скорее всего, стоит рядом. Сначала расспросите, потом торгуйтесь.
   ka: |-
     ხიდი მშრალია, რადგან მდინარე წაართვეს. მეცხრამეტე საუკუნის შუა წლებში ის იტალიელმა ჯოვანი სკუდიერიმ მტკვრის ტოტზე ააგო. ოცდაათიან წლებში ტოტი დააშრეს და გზად აქციეს; მას შემდეგ თაღის ქვეშ მანქანები მიედინება.
 
-    ბაზრობა გაჭირვებამ გააჩინა. როცა საბჭოთა ეკონომიკა დაინგრა, ხელფასი და დანაზოგი გაუფასურდა, პროფესორები და ინჟინრები კი აქ საბანზე ოჯახის ფაიფურს აწყობდნენ. ზოგი დღემდე აქ არის. ნახავთ მედლებს, ფოტოაპარატებს, ხანჯლებს, გრამოფონებს, ყანწებს და ჭაღის იმდენ ბროლს, ოპერის თეატრსაც რომ ეყოფა.
+    ბაზრობა გაჭირვებამ გააჩინა. როცა საბჭოთა ეკონომიკა დაინგრა, ხელფასი და დანაზოგი გაუფასურდა, პროფესორები და ინჟინრები კი აქ ოჯახის ფაიფურის გასაყიდად გამოვიდნენ. ზოგი დღემდე აქ არის. ნახავთ მედლებს, ფოტოაპარატებს, ხანჯლებს, გრამოფონებს, ყანწებს და ჭაღის იმდენ ბროლს, ოპერის თეატრსაც რომ ეყოფა.
 
-    ეს ქალაქის უდიდესი გალერეაცაა, ერთადერთი, რომელსაც კურატორი არ ჰყავს. ხიდთან, ბაღში, მხატვრები ტილოებს ფენენ და მყიდველის მოლოდინში ნარდს თამაშობენ. აქ ასობით ბროწეულია და გასულ სამშაბათს დამთავრებული ფიროსმანებიც, მაგრამ აკადემიადამთავრებულებიც ვაჭრობენ და ზოგჯერ რომელიმე ნამუშევარი ადგილზე გაგაშეშებთ. ავტორი, სავარაუდოდ, გვერდით გიდგათ. ჯერ გამოჰკითხეთ, მერე შეევაჭრეთ.
+    ეს გალერეაცაა ღია ცის ქვეშ, რომელსაც კურატორი არ ჰყავს. ხიდთან, ბაღში, მხატვრები ტილოებს ფენენ და მყიდველის მოლოდინში ნარდს თამაშობენ. აქ ასობით ბროწეულია და გასულ სამშაბათს დამთავრებული ფიროსმანებიც, მაგრამ აკადემიადამთავრებულებიც ვაჭრობენ და ზოგჯერ რომელიმე ნამუშევარი ადგილზე გაგაშეშებთ. ავტორი, სავარაუდოდ, გვერდით გიდგათ. ჯერ გამოჰკითხეთ, მერე შეევაჭრეთ.
 visitorInfo:
   en: Best on dry weekend mornings. Bring cash. Antiques and paintings may need an export permit.
   ru: Лучше приходить в выходной с утра и в сухую погоду, с наличными. На вывоз антиквариата и картин может понадобиться разрешение.

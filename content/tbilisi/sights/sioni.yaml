@@ -25,21 +25,21 @@ description:
   en: |-
     Georgians like to name their churches after holy places, and this one is Mount Zion. A cathedral has stood here since about the seventh century, wrecked by one invader after another and always raised again. The warm yellow stone of its walls is tuff from Bolnisi, south of the city. Until Sameba opened across the river in 2004, this was the principal church of the Georgian patriarchs, and several are buried within.
 
-    What draws pilgrims is kept to the left of the altar: the cross of Saint Nino, the young woman who brought Christianity to the kingdom in the fourth century. Tradition says that it was made of two vine branches, bound with her own hair. Vine wood is not straight, so the arms droop. Once you know that shape you will see it all over Georgia.
+    To the left of the altar is a copy of the relic that draws pilgrims here: the cross of Saint Nino, the young woman who brought Christianity to the kingdom in the fourth century. Tradition says that it was made of two vine branches, bound with her own hair. Vine wood is not straight, so the arms droop. Once you know that shape you will see it all over Georgia.
 
     Outside, compare the two bell towers. The sturdy one in the yard goes back to the fifteenth century. The one across the street, with columns and a needle spire, dates from 1812, and announces in pure Saint Petersburg style that Russia had arrived.
   ru: |-
     Грузины любят называть храмы в честь святых мест, и этот носит имя горы Сион. Собор стоит здесь примерно с седьмого века: завоеватели разрушали его, горожане поднимали снова. Тёплый жёлтый камень стен — болнисский туф. До 2004 года, когда за рекой открылась Самеба, это был главный храм грузинских патриархов, и некоторые из них здесь похоронены.
 
-    Главная святыня хранится слева от алтаря: крест святой Нино, которая в четвёртом веке принесла в страну христианство. По преданию, он сделан из двух виноградных лоз, связанных её волосами. Лоза прямой не бывает, поэтому концы креста опущены. Запомните эту форму: она встретится вам по всей Грузии.
+    Главная святыня собора — крест святой Нино, которая в четвёртом веке принесла в страну христианство; его копию можно увидеть слева от алтаря. По преданию, крест сделан из двух виноградных лоз, связанных её волосами. Лоза прямой не бывает, поэтому его концы опущены. Запомните эту форму: она встретится вам по всей Грузии.
 
     Снаружи сравните две колокольни. Приземистая во дворе восходит к пятнадцатому веку. Другая, через улицу, с колоннами и шпилем, построена в 1812 году и на чистом петербургском языке сообщает: пришла Россия.
   ka: |-
     ქართველები ტაძრებს ხშირად წმინდა ადგილების სახელს არქმევდნენ; ეს ტაძარი სიონის მთის სახელს ატარებს. ის აქ დაახლოებით მეშვიდე საუკუნიდან დგას: დამპყრობლები ანგრევდნენ, ქალაქი კი ისევ აშენებდა. კედლების თბილი, ყვითელი ქვა ბოლნისის ტუფია. 2004 წლამდე, სამების კურთხევამდე, სიონი საქართველოს პატრიარქების მთავარი ტაძარი იყო და რამდენიმე მათგანი აქვე განისვენებს.
 
-    უმთავრესი სიწმინდე საკურთხევლის მარცხნივ ინახება: ჯვარი წმინდა ნინოსი, რომელმაც მეოთხე საუკუნეში ქართლი გააქრისტიანა. გადმოცემით, ის ვაზის ორი ლერწისგანაა შეკრული, თავად ნინოს თმით. ვაზი სწორი არ იზრდება, ამიტომ ჯვარს მკლავები დახრილი აქვს.
+    ტაძრის უმთავრესი სიწმინდეა ჯვარი წმინდა ნინოსი, რომელმაც მეოთხე საუკუნეში ქართლი გააქრისტიანა; მის ასლს საკურთხევლის მარცხნივ ნახავთ. გადმოცემით, ჯვარი ვაზის ორი ლერწისგანაა შეკრული, თავად ნინოს თმით. ვაზი სწორი არ იზრდება, ამიტომ ჯვარს მკლავები დახრილი აქვს.
 
-    გარეთ ორი სამრეკლო შეადარეთ. ეზოში მდგარი მეთხუთმეტე საუკუნეს უკავშირდება. მეორე, ქუჩის გადაღმა, სვეტებითა და წვეტიანი შპილით, 1812 წელს აიგო და წმინდა პეტერბურგული სტილით გვამცნობს, რომ ქალაქში რუსეთი შემოვიდა.
+    გარეთ ორი სამრეკლო შეადარეთ. ეზოში მდგარი მეთხუთმეტე საუკუნეს უკავშირდება. მეორე, ქუჩის გადაღმა, სვეტებითა და წვეტიანი შპილით, 1812 წელს აიგო და ნამდვილი პეტერბურგული სტილით გვამცნობს, რომ ქალაქში რუსეთი შემოვიდა.
 visitorInfo:
   en: Dress modestly, and do not take photographs during services.
   ru: Оденьтесь сдержанно и не снимайте во время службы.

@@ -1,7 +1,7 @@
 name:
   en: Catholic Cathedral of the Assumption
   ru: Католический собор Успения
-  ka: ღვთისმშობლის ამაღლების კათოლიკური ტაძარი
+  ka: ღვთისმშობლის ზეცად აღყვანების კათოლიკური ტაძარი
 sightType: church
 lat: 41.69279
 lng: 44.80357
