@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,11 +6,12 @@ import { getDistanceM, type Sight } from '@ambavi/contract';
 import { CatalogueParagraphs } from '@/components/common/CatalogueText';
 import { DriverCardRow } from '@/components/common/DriverCardRow';
 import { GeorgianName } from '@/components/common/GeorgianName';
+import { VisitActions } from '@/components/common/VisitActions';
 import { HeroScrollView } from '@/components/layout/HeroScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { TourRow } from '@/components/tour/TourRow';
-import { AppText, Button, SectionTitle } from '@/design-system';
+import { AppText, SectionTitle } from '@/design-system';
 import { isTourListed } from '@/domain/access';
 import { useOwnedProducts, useSightAccess } from '@/hooks/useAccess';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -81,14 +81,7 @@ function SightDetails({ sight }: { sight: Sight }): ReactElement {
       >
         <View className="gap-4">
           {!isLocked && <SightAudio sight={sight} isLoaded={isLoaded} />}
-          <View className="flex-row flex-wrap gap-2.5">
-            <Button
-              icon="corner-up-right"
-              label={t('common.directions')}
-              className="grow"
-              onPress={() => router.push(`/map?sightId=${sight.id}`)}
-            />
-          </View>
+          <VisitActions refType="sight" refId={sight.id} />
           {isLocked ? (
             <View className="gap-1">
               <AppText variant="heading">{t('sight.lockedTitle')}</AppText>

@@ -8,7 +8,8 @@ import { PackControl } from '@/components/downloads/PackControl';
 import { HeroScrollView } from '@/components/layout/HeroScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
-import { AppText, SectionTitle } from '@/design-system';
+import { AddToTripSheet } from '@/components/trips/AddToTripSheet';
+import { AppText, IconButton, SectionTitle } from '@/design-system';
 import { getSightAccess, isTourOwned } from '@/domain/access';
 import { getTourStops } from '@/domain/catalogue';
 import { useOwnedProducts } from '@/hooks/useAccess';
@@ -31,7 +32,7 @@ function TourDetails({ tour }: { tour: Tour }): ReactElement {
   const catalogue = useCatalogue();
   const ownedProducts = useOwnedProducts();
   const isOwned = isTourOwned(tour, ownedProducts);
-  const [openSheet, setOpenSheet] = useState<'purchase' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'purchase' | 'addToTrip' | null>(null);
   const stops = getTourStops(catalogue, tour);
   const stopImages = stops
     .filter((stop) => getSightAccess(stop.id, catalogue, ownedProducts) !== 'locked')
@@ -50,6 +51,14 @@ function TourDetails({ tour }: { tour: Tour }): ReactElement {
       <HeroScrollView
         images={removeRepeatedImages([...tour.images, ...stopImages])}
         title={tour.title}
+        action={
+          <IconButton
+            icon="calendar"
+            variant="overlay"
+            label={t('common.addToTrip')}
+            onPress={() => setOpenSheet('addToTrip')}
+          />
+        }
         subtitle={
           isOwned
             ? [
@@ -78,6 +87,12 @@ function TourDetails({ tour }: { tour: Tour }): ReactElement {
         <TourMapPreview tour={tour} />
       </HeroScrollView>
       {openSheet === 'purchase' && <PurchaseSheet tour={tour} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'addToTrip' && (
+        <AddToTripSheet
+          items={stops.map(({ id }) => ({ refType: 'sight', refId: id }))}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </Screen>
   );
 }
