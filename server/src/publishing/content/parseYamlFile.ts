@@ -18,6 +18,11 @@ export type ParseResult<Value> =
   | { isValid: true; value: Value; source: RecordSource }
   | { isValid: false; errors: ContentError[] };
 
+interface SyntaxFinding {
+  offset: number;
+  message: string;
+}
+
 export async function readTextFile(file: string, maxSizeBytes: number): Promise<string> {
   const { size } = await stat(file);
   if (size > maxSizeBytes) throw new Error(`${size} bytes exceeds the limit of ${maxSizeBytes}`);
@@ -37,8 +42,8 @@ function findFieldOffset(node: unknown, [key, ...remainingPath]: FieldPath): num
 }
 
 /** In `en: Take bus #37`, YAML drops `#37` as a comment, which would truncate the text silently. */
-function findTruncatedScalars(document: Document): { offset: number; message: string }[] {
-  const findings: { offset: number; message: string }[] = [];
+function findTruncatedScalars(document: Document): SyntaxFinding[] {
+  const findings: SyntaxFinding[] = [];
   visit(document, {
     Scalar(_key, { type, comment, range }) {
       if (type !== 'PLAIN' || !comment || !/^\d/.test(comment)) return;
@@ -47,6 +52,27 @@ function findTruncatedScalars(document: Document): { offset: number; message: st
     },
   });
   return findings;
+}
+
+/** The parser's messages for these mistakes describe a later symptom, not the cause. */
+const SYNTAX_MISTAKES = [
+  { pattern: /^ *\t/m, message: 'is indented with a tab; use spaces' },
+  { pattern: /^```/m, message: 'is a Markdown code fence; remove the line' },
+];
+
+function findSyntaxErrors(document: Document, text: string): SyntaxFinding[] {
+  if (document.errors.length === 0) return findTruncatedScalars(document);
+  const mistakes = SYNTAX_MISTAKES.map(({ pattern, message }) => ({
+    offset: text.search(pattern),
+    message,
+  })).filter(({ offset }) => offset >= 0);
+  if (mistakes.length > 0) return mistakes;
+  return document.errors.map(({ pos, message }) => ({ offset: pos[0], message }));
+}
+
+/** Text that is pasted from a web page brings no-break spaces, which YAML does not split on. */
+function normalizeText(text: string): string {
+  return text.normalize('NFC').replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
 }
 
 function convertIssue(issue: z.core.$ZodIssue, source: RecordSource): ContentError[] {
@@ -67,16 +93,13 @@ function parseYamlText<Value>(
 ): ParseResult<Value> {
   const lineCounter = new LineCounter();
   // The failsafe schema keeps every scalar a string, so that `name: 1921` stays text.
-  const document = parseDocument(text.normalize('NFC').replace(/\r\n?/g, '\n'), {
+  const document = parseDocument(text, {
     schema: 'failsafe',
     customTags: ['null'],
     lineCounter,
     prettyErrors: false,
   });
-  const syntaxErrors = [
-    ...document.errors.map(({ pos, message }) => ({ offset: pos[0], message })),
-    ...findTruncatedScalars(document),
-  ].map(({ offset, message }) => ({
+  const syntaxErrors = findSyntaxErrors(document, text).map(({ offset, message }) => ({
     ...createFileError(file, message),
     line: lineCounter.linePos(offset).line,
   }));
@@ -98,7 +121,8 @@ export async function parseYamlFile<Value>(
   schema: z.ZodType<Value>,
 ): Promise<ParseResult<Value>> {
   try {
-    return parseYamlText(file, await readTextFile(file, MAX_FILE_SIZE_BYTES), schema);
+    const text = await readTextFile(file, MAX_FILE_SIZE_BYTES);
+ return parseYamlText(file, normalizeText(text), schema);
   } catch (error) {
     const message = `cannot be read as UTF-8 YAML: ${getErrorMessage(error)}`;
     return { isValid: false, errors: [createFileError(file, message)] };
