@@ -14,8 +14,8 @@ export function formatTripSize(trip: Trip, t: Translate): string {
   return joinParts(dayCountText, count > 0 && t('common.stopCount', { count }));
 }
 
-export function formatDayDate(trip: Trip, dayIndex: number, { formatDate }: Translator): string {
-  return formatDate(shiftDate(trip.startDate, dayIndex), 'EEE, d MMMM');
+export function formatDayDate(trip: Trip, dayIndex: number, { t, formatDate }: Translator): string {
+  return formatDate(shiftDate(trip.startDate, dayIndex), t('trips.dayDatePattern'));
 }
 
 export function formatDayTitle(trip: Trip, dayIndex: number, translator: Translator): string {

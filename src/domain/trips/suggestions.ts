@@ -30,6 +30,7 @@ export function suggestStops(
     ({ eventStart, eventEnd }) => (eventStart ?? date) <= date && date <= (eventEnd ?? date),
   );
   return [...filterByDestination(catalogue.sights, destinationId), ...places]
+    .filter((record) => record !== origin)
     .map((record) => ({ record, distanceM: getDistanceM(center, record) }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ record }) => record);
