@@ -14,25 +14,24 @@ travelMode: walk
 productId: ge.ambavi.tour.sololaki_and_betlemi
 illustration: kartlis-deda
 stopIds:
-  - kalantarov-house
   - writers-house
+  - kalantarov-house
   - smirnov-house
   - gudiashvili-square
   - betlemi-quarter
   - ateshgah
   - kartlis-deda
 waypoints:
-  writers-house:
+  kalantarov-house:
+    - [41.69021, 44.79992]
+    - [41.68963, 44.79995]
     - [41.68962, 44.79967]
-    - [41.68963, 44.79995]
-    - [41.69021, 44.79992]
   smirnov-house:
-    - [41.69021, 44.79992]
-    - [41.68963, 44.79995]
+    - [41.68962, 44.79967]
     - [41.6897, 44.80135]
-    - [41.69038, 44.8013]
+    - [41.69037, 44.8013]
   gudiashvili-square:
-    - [41.69038, 44.8013]
+    - [41.69037, 44.8013]
     - [41.69122, 44.80125]
     - [41.69127, 44.80266]
     - [41.69125, 44.80306]
