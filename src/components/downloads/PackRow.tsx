@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Thumbnail } from '@/components/common/Thumbnail';
 import { AppText, ProgressBar, Row } from '@/design-system';
@@ -16,6 +16,9 @@ import { PackActions } from './PackActions';
 import { formatPackSize, getPackOwner, getStateAppearance, hasProgress } from './packDescription';
 import { PackNextStep } from './PackNextStep';
 
+/** Below this width, two buttons side by side leave too little room for a long word. */
+const MIN_WIDTH_FOR_BUTTON_ROW = 360;
+
 export function PackRow({ packRef }: { packRef: PackRef }): ReactElement {
   const translator = useTranslator();
   const status = usePackStatus(packRef);
@@ -24,6 +27,8 @@ export function PackRow({ packRef }: { packRef: PackRef }): ReactElement {
   const languageName = LANGUAGE_NAMES[packRef.lang];
   const isStateInSectionTitle =
     status.state === 'done' || (status.state === 'none' && status.isPublished);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BUTTON_ROW;
   const ownerPath = packRef.packType === 'tour' ? 'tours' : 'destinations';
   return (
     <View>
@@ -32,7 +37,13 @@ export function PackRow({ packRef }: { packRef: PackRef }): ReactElement {
         leading={<Thumbnail images={images} />}
         onPress={() => router.push(`/${ownerPath}/${packRef.ownerId}`)}
         actions={
-          <PackActions packRef={packRef} status={status} labelSuffix={`${name}, ${languageName}`} />
+          <View className={`gap-2 ${isNarrow ? 'flex-col py-3' : 'flex-row'}`}>
+            <PackActions
+              packRef={packRef}
+              status={status}
+              labelSuffix={`${name}, ${languageName}`}
+            />
+          </View>
         }
       >
         {!isStateInSectionTitle && (

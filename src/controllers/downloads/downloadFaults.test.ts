@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, beforeEach, expect, it } from 'vitest';
 
 import { getPackKey } from '@/domain/packs';
 
+import { clearDatabase, createTestDatabase } from '../../../server/src/testing/postgres.ts';
 import { createTemporaryDirectory } from '../../../server/src/testing/temporaryDirectory.ts';
 import { startTestServer } from '../../../server/src/testing/testServer.ts';
-import { useTestDatabase } from '../../../server/src/testing/useTestDatabase.ts';
 import { createDiskPhone, waitUntilIdle } from './testing/diskApp';
 import { listFilesRecursively } from './testing/diskFiles';
 import { startFaultProxy } from './testing/faultProxy';
@@ -23,7 +23,10 @@ const TRACK_SIZES_BYTES = [400_000, 2_300_000, 90_000];
 const MAX_KILL_COUNT = 3;
 const MAX_CHANGES_BEFORE_KILL = 60;
 
-const { database, databaseUrl } = await useTestDatabase();
+const { database, databaseUrl, drop } = await createTestDatabase();
+beforeEach(() => clearDatabase(database));
+afterAll(drop);
+
 const totals = { runs: 0, faults: 0, kills: 0, done: 0, failed: 0 };
 afterAll(() => void process.stdout.write(`Download fault runs: ${JSON.stringify(totals)}\n`));
 

@@ -1,17 +1,18 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
-import { expect, it } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 
+import { createTestDatabase } from '../../../server/src/testing/postgres.ts';
 import { createTemporaryDirectory } from '../../../server/src/testing/temporaryDirectory.ts';
 import { startTestServer } from '../../../server/src/testing/testServer.ts';
-import { useTestDatabase } from '../../../server/src/testing/useTestDatabase.ts';
 import { createDiskPhone, waitUntilIdle } from './testing/diskApp';
 import { publishPacks, TOUR_REF } from './testing/publishedPacks';
 
 setFlagsFromString('--expose-gc');
 const collectGarbage = runInNewContext('gc');
-const { database, databaseUrl } = await useTestDatabase();
+const { database, databaseUrl, drop } = await createTestDatabase();
+afterAll(drop);
 
 /** Few enough for each track to be too large for the file cache of the server. */
 const TRACK_COUNT = 4;
