@@ -1,3 +1,7 @@
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { Place } from '@ambavi/contract';
 
 /** Asia/Tbilisi is UTC+4 all year. */
@@ -10,4 +14,36 @@ export function getTbilisiDate(nowMs: number): string {
 
 export function hasEventEnded(place: Place, tbilisiDate: string): boolean {
   return place.eventEnd !== null && place.eventEnd < tbilisiDate;
+}
+
+/** Inclusive `YYYY-MM-DD` dates. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+/** Returns `null` for a place that is not an event. */
+export function getEventDates({ eventStart, eventEnd }: Place): DateRange | null {
+  return eventStart && eventEnd ? { startDate: eventStart, endDate: eventEnd } : null;
+}
+
+/** Whether at least one day of the event is in `range`. */
+export function isEventInRange(place: Place, range: DateRange): boolean {
+  const dates = getEventDates(place);
+  return dates !== null && dates.startDate <= range.endDate && dates.endDate >= range.startDate;
+}
+
+/** Sets one bound to `date`, and moves the other along where the range would be reversed. */
+export function setRangeBound(range: DateRange, bound: keyof DateRange, date: string): DateRange {
+  const updatedRange = { ...range, [bound]: date };
+  return updatedRange.startDate <= updatedRange.endDate
+    ? updatedRange
+    : { startDate: date, endDate: date };
+}
+
+export function createDateRange(startDate: string, dayCount: number): DateRange {
+  return {
+    startDate,
+    endDate: lightFormat(addDays(parseISO(startDate), dayCount - 1), 'yyyy-MM-dd'),
+  };
 }

@@ -40,6 +40,8 @@ export function SearchField({ isInSheet, ...inputProps }: SearchFieldProps): Rea
           minWidth: 0,
           minHeight: 48,
           paddingHorizontal: 4,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
           color: colors.text,
           fontFamily: getFontFamily(inputProps.value || label, 'regular'),
           fontSize: typeScale.body[0],

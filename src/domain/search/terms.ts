@@ -19,7 +19,7 @@ const CANONICAL_SPELLINGS: Record<string, string> = {
 const NON_LATIN_LETTER = /[а-яა-ჰ]/g;
 const SPELLING_VARIANT = new RegExp(Object.keys(CANONICAL_SPELLINGS).join('|'), 'g');
 const DIACRITIC_OR_APOSTROPHE = /[\u0300-\u036F]|['’‘ʼ`]/g;
-const DOUBLED_LETTER = /([a-z])\1+/g;
+const DOUBLED_LETTER = /([a-z])\1/g;
 
 /** Splits `text` into lower-case Latin terms in which the common spellings of a word are equal. */
 export function extractTerms(text: string): string[] {

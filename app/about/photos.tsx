@@ -1,0 +1,1 @@
+export { PhotoCreditsScreen as default } from '@/components/settings/PhotoCreditsScreen';

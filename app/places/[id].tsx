@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PlaceScreen } from '@/components/places/PlaceScreen';
+
+export default function PlaceRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PlaceScreen placeId={id} />;
+}
