@@ -77,5 +77,6 @@ export default {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
     './plugins/withBackupRules',
+    './plugins/withoutBackgroundFetch',
   ],
 } satisfies ExpoConfig;

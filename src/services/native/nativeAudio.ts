@@ -33,7 +33,6 @@ export function createNativeAudio(lifecycle: LifecycleService): AudioService {
     console.warn('setAudioModeAsync failed; playback may stop in the background', error),
   );
   let track: Track | null = null;
-  let isSessionActive = false;
 
   function reportState(state: 'playing' | 'paused'): void {
     if (!track || track.reportedState === state) return;
@@ -142,14 +141,11 @@ export function createNativeAudio(lifecycle: LifecycleService): AudioService {
       track = null;
       // `replace(null)` is allowed by the types, and throws on both platforms.
       player.pause();
-      if (!isSessionActive) lockScreen.release();
     },
     activateSession(info) {
-      isSessionActive = true;
       if (!track) lockScreen.show(info);
     },
     deactivateSession() {
-      isSessionActive = false;
       if (!track) lockScreen.release();
     },
     subscribe: events.subscribe,
