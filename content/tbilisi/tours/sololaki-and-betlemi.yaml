@@ -14,24 +14,26 @@ travelMode: walk
 productId: ge.ambavi.tour.sololaki_and_betlemi
 illustration: kartlis-deda
 stopIds:
-  - writers-house
   - kalantarov-house
+  - writers-house
   - smirnov-house
   - gudiashvili-square
   - betlemi-quarter
   - ateshgah
   - kartlis-deda
 waypoints:
-  kalantarov-house:
-    - [41.69021, 44.79992]
-    - [41.68963, 44.79995]
-    - [41.68962, 44.79967]
+  writers-house:
+    - [41.68962, 44.79966]
+    - [41.68965, 44.79995]
+    - [41.69022, 44.79992]
   smirnov-house:
-    - [41.68962, 44.79967]
-    - [41.6897, 44.80135]
-    - [41.69037, 44.8013]
+    - [41.69022, 44.79992]
+    - [41.68963, 44.79997]
+    - [41.6897, 44.80131]
+    - [41.68971, 44.80135]
+    - [41.69036, 44.80131]
   gudiashvili-square:
-    - [41.69037, 44.8013]
+    - [41.69036, 44.80131]
     - [41.69122, 44.80125]
     - [41.69127, 44.80266]
     - [41.69125, 44.80306]
@@ -44,7 +46,7 @@ waypoints:
     - [41.68907, 44.80417]
     - [41.68892, 44.80498]
   kartlis-deda:
-    - [41.68895, 44.80478]
+    - [41.68894, 44.8048]
     - [41.6888, 44.80475]
     - [41.68876, 44.80395]
     - [41.68845, 44.80449]
