@@ -28,7 +28,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 active:opacity-70 ${isSelected ? 'border-accent bg-selected' : 'border-control bg-control'} ${className}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-2.5 py-1 active:opacity-70 ${isSelected ? 'border-accent bg-selected' : 'border-control bg-control'} ${className}`}
     >
       {icon && <Icon name={icon} size={15} />}
       <AppText variant="caption" weight="semibold" color="text" className="shrink">

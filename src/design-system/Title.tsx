@@ -7,14 +7,18 @@ import { typeScale } from './tokens';
 const [MAX_FONT_SIZE, MAX_LINE_HEIGHT] = typeScale.title;
 const MIN_FONT_SIZE = 18;
 const MAX_LINE_COUNT = 2;
-/** The width of a wide letter (Georgian, Cyrillic) as a fraction of the font size. */
-const LETTER_WIDTH_EM = 0.7;
+/** Letter widths as fractions of the font size: in a word of wide Georgian letters, and on average. */
+const WIDE_LETTER_EM = 0.78;
+const AVERAGE_LETTER_EM = 0.66;
 
 /** Returns the largest size at which no word of `text` breaks and it takes about two lines. */
 function fitFontSize(text: string, width: number): number {
   const longestWordLength = Math.max(...text.split(/\s+/).map((word) => word.length));
-  const lineLength = Math.max(longestWordLength, text.length / MAX_LINE_COUNT);
-  const fontSize = Math.floor(width / (lineLength * LETTER_WIDTH_EM));
+  const lineWidthEm = Math.max(
+    longestWordLength * WIDE_LETTER_EM,
+    (text.length / MAX_LINE_COUNT) * AVERAGE_LETTER_EM,
+  );
+  const fontSize = Math.floor(width / lineWidthEm);
   return Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, fontSize));
 }
 

@@ -56,7 +56,7 @@ function DestinationDetails({ destination }: { destination: Destination }): Reac
         <View className="gap-3">
           <OfflineBanner />
           <DestinationMapPreview destination={destination} />
-          <View className="flex-row flex-wrap gap-2">
+          <View className="flex-row flex-wrap gap-1.5">
             {GUIDE_SECTIONS.map(({ name, icon }) => (
               <Chip
                 key={name}

@@ -26,7 +26,13 @@ export function SeekButton({ direction, isDisabled = false }: SeekButtonProps): 
       className={`h-11 w-11 items-center justify-center active:opacity-60 ${isDisabled ? 'opacity-40' : ''}`}
     >
       <Icon name={isBack ? 'rotate-ccw' : 'rotate-cw'} size={32} />
-      <AppText variant="micro" color="text" maxFontSizeMultiplier={1} className="absolute">
+      <AppText
+        variant="micro"
+        color="text"
+        maxFontSizeMultiplier={1}
+        className="absolute pt-1"
+        style={{ fontSize: 9 }}
+      >
         {SEEK_STEP_S}
       </AppText>
     </Pressable>
