@@ -13,6 +13,12 @@ theme: modern_art
 travelMode: walk
 productId: ge.ambavi.tour.batumi_seafront_art
 illustration: ali-and-nino
+photos:
+  - file: ali-and-nino-1.jpg
+    author: Vicuna R
+    licence: CC BY-SA 2.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:Nino_and_Ali_Statues_in_Batumi,_2016.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Nino_and_Ali_Statues_in_Batumi,_2016.jpg?width=1600
 stopIds:
   - batumi-piazza
   - ali-and-nino

@@ -13,6 +13,12 @@ theme: history
 travelMode: walk
 productId: ge.ambavi.tour.old_batumi
 illustration: europe-square
+photos:
+  - file: europe-square-1.jpg
+    author: Robot8A
+    licence: CC BY-SA 4.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:Batumi_Dec_2019_08_35_59_112000.jpeg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Batumi_Dec_2019_08_35_59_112000.jpeg?width=1600
 stopIds:
   - batumi-synagogue
   - batumi-cathedral

@@ -13,6 +13,12 @@ theme: history
 travelMode: drive
 productId: ge.ambavi.tour.kakheti_kings_and_monks
 illustration: alaverdi
+photos:
+  - file: alaverdi-1.jpg
+    author: Max Benidze
+    licence: CC BY-SA 2.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:Alaverdi_Monastery,_Kakheti,_Georgia.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Alaverdi_Monastery,_Kakheti,_Georgia.jpg?width=1600
 stopIds:
   - dzveli-shuamta
   - akhali-shuamta

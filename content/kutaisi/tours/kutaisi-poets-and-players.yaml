@@ -13,6 +13,12 @@ theme: culture
 travelMode: walk
 productId: ge.ambavi.tour.kutaisi_poets_and_players
 illustration: colchis-fountain
+photos:
+  - file: colchis-fountain-1.jpg
+    author: Alexkom000
+    licence: CC BY 4.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:2025-06-21_Colchis_Fountain,_Kutaisi.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/2025-06-21_Colchis_Fountain,_Kutaisi.jpg?width=1600
 stopIds:
   - kutaisi-classical-gymnasium
   - kutaisi-opera

@@ -13,6 +13,12 @@ theme: history
 travelMode: walk
 productId: ge.ambavi.tour.royal_kutaisi
 illustration: bagrati
+photos:
+  - file: bagrati-1.jpg
+    author: Alexkom000
+    licence: CC BY 4.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:2025-06-21_Bagrati_Cathedral_1.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/2025-06-21_Bagrati_Cathedral_1.jpg?width=1600
 stopIds:
   - kutaisi-history-museum
   - white-bridge

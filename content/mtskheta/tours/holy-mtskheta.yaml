@@ -13,6 +13,12 @@ theme: history
 travelMode: walk
 productId: ge.ambavi.tour.holy_mtskheta
 illustration: svetitskhoveli
+photos:
+  - file: svetitskhoveli-1.jpg
+    author: Moahim
+    licence: CC BY-SA 4.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:2017_-_Svetitskhoveli_Cathedral_-_01.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/2017_-_Svetitskhoveli_Cathedral_-_01.jpg?width=1600
 stopIds:
   - mtskheta-antioch-church
   - svetitskhoveli

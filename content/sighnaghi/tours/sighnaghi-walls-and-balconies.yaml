@@ -13,6 +13,12 @@ theme: culture
 travelMode: walk
 productId: ge.ambavi.tour.sighnaghi_walls_and_balconies
 illustration: sighnaghi
+photos:
+  - file: sighnaghi-4.jpg
+    author: George Mel
+    licence: CC BY-SA 2.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:General_view_of_Sighnaghi,_Georiga.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/General_view_of_Sighnaghi,_Georiga.jpg?width=1600
 stopIds:
   - sighnaghi-panorama
   - pheasants-tears

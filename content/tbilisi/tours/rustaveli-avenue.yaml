@@ -13,6 +13,12 @@ theme: culture
 travelMode: walk
 productId: ge.ambavi.tour.rustaveli_avenue
 illustration: tbilisi-opera
+photos:
+  - file: tbilisi-opera-1.jpg
+    author: Francisco Anzola
+    licence: CC BY 2.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:National_Opera_House._Tbilisi,_Georgia.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/National_Opera_House._Tbilisi,_Georgia.jpg?width=1600
 stopIds:
   - freedom-square
   - georgian-national-museum

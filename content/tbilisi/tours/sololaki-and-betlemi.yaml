@@ -13,6 +13,12 @@ theme: history
 travelMode: walk
 productId: ge.ambavi.tour.sololaki_and_betlemi
 illustration: kartlis-deda
+photos:
+  - file: kartlis-deda-1.jpg
+    author: Mostafameraji
+    licence: CC BY-SA 4.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:Kartlis_Deda_-_Mother_of_a_Kartli_or_Mother_of_a_Georgian_-_Photo_by_Mostafa_Meraji_02.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Kartlis_Deda_-_Mother_of_a_Kartli_or_Mother_of_a_Georgian_-_Photo_by_Mostafa_Meraji_02.jpg?width=1600
 stopIds:
   - kalantarov-house
   - writers-house

@@ -13,6 +13,12 @@ theme: contemporary
 travelMode: walk
 productId: ge.ambavi.tour.tbilisi_left_bank
 illustration: fabrika
+photos:
+  - file: aghmashenebeli-avenue-1.jpg
+    author: Francisco Anzola
+    licence: CC BY 2.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:Aghmashenebeli_Avenue,_Tbilisi.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Aghmashenebeli_Avenue,_Tbilisi.jpg?width=1600
 stopIds:
   - dedaena-park
   - aghmashenebeli-avenue
