@@ -1,4 +1,4 @@
-export interface Progress {
+interface Progress {
   /** For example `Images`, `Audio` or `Tiles of tbilisi`. */
   label: string;
   completedCount: number;

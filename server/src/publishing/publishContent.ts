@@ -22,7 +22,7 @@ export interface PublishOptions extends DirectoryConfig {
   onProgress?: ProgressListener;
 }
 
-export interface ScopedPublication extends PublicationResult {
+interface ScopedPublication extends PublicationResult {
   /** Whether all audio and every tile region is now published. */
   isComplete: boolean;
   content: Content;

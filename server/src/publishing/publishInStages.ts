@@ -17,7 +17,7 @@ export interface StageResult {
   isComplete: boolean;
 }
 
-export interface StagedPublishOptions extends PublishOptions {
+interface StagedPublishOptions extends PublishOptions {
   /** The tour that stage 1 makes playable in English. If it does not exist, the first tour is. */
   priorityTourId: string;
   onStageCommitted?: (result: StageResult) => void;

@@ -14,7 +14,7 @@ export interface InputDirectories {
   sourceDataDirectory: string;
 }
 
-export interface CheckedContent {
+interface CheckedContent {
   content: Content;
   sourceData: SourceData;
   /** Sorted by file and line. */

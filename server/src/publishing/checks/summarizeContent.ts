@@ -6,7 +6,7 @@ import { listAudioSources } from '../media/audioSources.ts';
 
 type CountRow = Record<string, number>;
 
-export interface ContentSummary {
+interface ContentSummary {
   /** Record counts, keyed by destination id, `general` and `total`. */
   records: Record<string, CountRow>;
   /** Counts of sights with a description and with audio per language, keyed by destination id. */

@@ -36,7 +36,6 @@ const photoSchema = z.strictObject({
   sourceUrl: httpUrlSchema,
   downloadUrl: createOptionalSchema(httpUrlSchema),
 });
-export type PhotoEntry = z.infer<typeof photoSchema>;
 
 const pictureFields = {
   illustration: textSchema,

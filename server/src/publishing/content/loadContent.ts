@@ -22,7 +22,7 @@ import { parseYamlFile } from './parseYamlFile.ts';
 
 const READ_CONCURRENCY = 16;
 
-export interface LoadedContent {
+interface LoadedContent {
   /** The records whose files are valid on their own. */
   content: Content;
   /** Includes the sights whose files are invalid, so that one mistake is reported once. */

@@ -14,7 +14,7 @@ import {
 
 const MAX_FILE_SIZE_BYTES = 200_000;
 
-export type ParseResult<Value> =
+type ParseResult<Value> =
   | { isValid: true; value: Value; source: RecordSource }
   | { isValid: false; errors: ContentError[] };
 

@@ -22,7 +22,7 @@ interface FetchOptions extends InputDirectories {
   sleep?: Sleep;
 }
 
-export interface FetchResult {
+interface FetchResult {
   missingCount: number;
   downloadedCount: number;
   /** One message per failed photo. */

@@ -10,7 +10,7 @@ interface MapnikImageView {
   encode(format: string, options: { palette: object }, callback: Callback<Buffer>): void;
 }
 
-export interface MapnikImage {
+interface MapnikImage {
   view(x: number, y: number, width: number, height: number): MapnikImageView;
 }
 
@@ -34,7 +34,7 @@ interface Mapnik {
   register_fonts(directory: string): void;
 }
 
-export interface RenderRequest {
+interface RenderRequest {
   style: string;
   /** West, south, east and north in Web Mercator metres. */
   extent: number[];

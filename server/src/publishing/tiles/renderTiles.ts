@@ -14,7 +14,7 @@ import { type Tile, formatTile, mercator } from './selectTiles.ts';
 import { type TileFile, createArchive } from './tileArchives.ts';
 
 /** The selected tiles of one block of 4 x 4, which are rendered as one image. */
-export interface Metatile {
+interface Metatile {
   z: number;
   tiles: Tile[];
 }
@@ -38,7 +38,7 @@ export function computeStyleHash(source: MapSource, zoom: number): string {
   return computeMd5(JSON.stringify([RENDER_SETTINGS, source, createMapStyle(source, zoom)]));
 }
 
-export async function renderMetatile(source: MapSource, metatile: Metatile): Promise<TileFile[]> {
+async function renderMetatile(source: MapSource, metatile: Metatile): Promise<TileFile[]> {
   const { z, tiles } = metatile;
   const columns = tiles.map(({ x }) => x);
   const rows = tiles.map(({ y }) => y);
