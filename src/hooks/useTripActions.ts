@@ -1,15 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { proposeShorterOrder } from '@/controllers/trips/shorterOrder';
+import { createItems } from '@/controllers/trips/tripCommands';
 import { showToast } from '@/design-system';
 import {
+  addItems,
   type EditResult,
   moveItem,
   removeItem,
   reorderDay,
   restoreItem,
+  revertAddition,
 } from '@/domain/trips/edits';
-import type { Trip, TripItem } from '@/domain/trips/trip';
+import type { ItemRef, Trip, TripItem } from '@/domain/trips/trip';
 
 import { useApp } from './useApp';
 import { useTranslator } from './useTranslator';
@@ -21,6 +24,23 @@ function useUndoToast(tripId: string): (message: string, undo: (trip: Trip) => E
   const editTrip = useEditTrip(tripId);
   return (message, undo) =>
     showToast(message, { action: { label: t('common.undo'), onPress: () => void editTrip(undo) } });
+}
+
+/** With `undoMessage`, the returned function also offers Undo. */
+export function useAddItems(
+  tripId: string,
+  dayIndex: number,
+): (refs: ItemRef[], undoMessage?: string) => void {
+  const { stores, services } = useApp();
+  const editTrip = useEditTrip(tripId);
+  const showUndoToast = useUndoToast(tripId);
+  return (refs, undoMessage) => {
+    const items = createItems(stores, refs);
+    if (!editTrip((trip) => addItems(trip, dayIndex, items))) return;
+    services.device.playHaptic('selection');
+    const itemIds = items.map((item) => item.id);
+    if (undoMessage) showUndoToast(undoMessage, (trip) => revertAddition(trip, dayIndex, itemIds));
+  };
 }
 
 export function useRemoveItem(tripId: string): (item: TripItem) => void {

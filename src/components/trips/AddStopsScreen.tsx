@@ -2,12 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { CatalogueStatus } from '@/components/home/CatalogueStatus';
-import { navigateBack } from '@/components/layout/BackButton';
+import { BackButton, navigateBack } from '@/components/layout/BackButton';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SCREEN_CONTENT_STYLE, ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SearchField } from '@/components/search/SearchField';
-import { Button, EmptyState, Skeleton } from '@/design-system';
+import { AppText, Button, EmptyState, Skeleton } from '@/design-system';
 import type { SearchEntry } from '@/domain/search/entries';
 import { getDayItems, type Trip } from '@/domain/trips/trip';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -85,13 +84,20 @@ export function AddStopsScreen({ trip, dayIndex }: AddStopsScreenProps): ReactEl
         />
       }
     >
-      <ScreenHeader
-        hasBackButton
-        title={t('trips.addToDay', { day: dayIndex + 1 })}
-        subtitle={formatDayDate(trip, dayIndex, translator)}
-      />
-      <View className="px-screen pb-3">
-        <SearchField value={query} onChangeText={setQuery} />
+      {/* No title row: on a small phone the keyboard would leave no room for the results. */}
+      <View className="gap-2 px-screen py-3">
+        <View className="flex-row items-center gap-3">
+          <BackButton />
+          <View className="flex-1">
+            <SearchField value={query} onChangeText={setQuery} />
+          </View>
+        </View>
+        <AppText variant="row" role="heading">
+          {joinParts(
+            t('trips.addToDay', { day: dayIndex + 1 }),
+            formatDayDate(trip, dayIndex, translator),
+          )}
+        </AppText>
       </View>
       {renderBody()}
     </Screen>

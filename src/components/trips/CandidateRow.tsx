@@ -5,15 +5,11 @@ import type { Tour } from '@ambavi/contract';
 
 import { useCatalogueText } from '@/components/common/CatalogueText';
 import { Thumbnail } from '@/components/common/Thumbnail';
-import { createItems } from '@/controllers/trips/tripCommands';
 import { AppText, Icon, Row } from '@/design-system';
-import { addItems } from '@/domain/trips/edits';
 import { getRecordRef, type StopRecord } from '@/domain/trips/stops';
 import { findNewRefs, getDayItems, getRefKey, type ItemRef, type Trip } from '@/domain/trips/trip';
-import { useApp } from '@/hooks/useApp';
 import { useTranslator } from '@/hooks/useTranslator';
-import { useRemoveItem } from '@/hooks/useTripActions';
-import { useEditTrip } from '@/hooks/useTrips';
+import { useAddItems, useRemoveItem } from '@/hooks/useTripActions';
 import { joinParts } from '@/i18n/formatters';
 
 import { formatRecordType, RecordThumbnail } from './recordParts';
@@ -23,15 +19,6 @@ interface CandidateRowProps {
   dayIndex: number;
   /** Where it is: a destination's name or a distance. */
   locationText?: string;
-}
-
-function useAddRefs({ trip, dayIndex }: CandidateRowProps): (refs: ItemRef[]) => void {
-  const { stores, services } = useApp();
-  const editTrip = useEditTrip(trip.id);
-  return (refs) => {
-    const isAdded = editTrip((current) => addItems(current, dayIndex, createItems(stores, refs)));
-    if (isAdded) services.device.playHaptic('selection');
-  };
 }
 
 function AddedMark({ isAdded }: { isAdded: boolean }): ReactElement {
@@ -59,7 +46,7 @@ export function RecordCandidateRow(
   const { trip, dayIndex, record } = props;
   const translator = useTranslator();
   const renderText = useCatalogueText();
-  const addRefs = useAddRefs(props);
+  const addItems = useAddItems(trip.id, dayIndex);
   const removeItem = useRemoveItem(trip.id);
   const ref = getRecordRef(record);
   const plannedItems = trip.items.filter((item) => getRefKey(item) === getRefKey(ref));
@@ -71,7 +58,7 @@ export function RecordCandidateRow(
       title={renderText(record.name)}
       caption={joinParts(formatRecordType(record, translator), props.locationText)}
       trailing={<AddedMark isAdded={dayItem !== undefined} />}
-      onPress={() => (dayItem ? removeItem(dayItem) : addRefs([ref]))}
+      onPress={() => (dayItem ? removeItem(dayItem) : addItems([ref]))}
     >
       {plannedItem && (
         <PlannedCaption text={translator.t('trips.onDay', { day: plannedItem.dayIndex + 1 })} />
@@ -83,9 +70,9 @@ export function RecordCandidateRow(
 /** A press appends the tour's stops to the day. */
 export function TourCandidateRow(props: CandidateRowProps & { tour: Tour }): ReactElement {
   const { trip, dayIndex, tour } = props;
-  const { t, formatDuration } = useTranslator();
+  const { t, localize, formatDuration } = useTranslator();
   const renderText = useCatalogueText();
-  const addRefs = useAddRefs(props);
+  const addItems = useAddItems(trip.id, dayIndex);
   const refs = tour.stopIds.map((refId): ItemRef => ({ refType: 'sight', refId }));
   const isAdded = findNewRefs(getDayItems(trip, dayIndex), refs).length === 0;
   return (
@@ -98,7 +85,11 @@ export function TourCandidateRow(props: CandidateRowProps & { tour: Tour }): Rea
         props.locationText,
       )}
       trailing={<AddedMark isAdded={isAdded} />}
-      onPress={isAdded ? undefined : () => addRefs(refs)}
+      onPress={
+        isAdded
+          ? undefined
+          : () => addItems(refs, t('trips.tourAdded', { name: localize(tour.title) }))
+      }
     >
       {isAdded && <PlannedCaption text={t('trips.onDay', { day: dayIndex + 1 })} />}
     </Row>

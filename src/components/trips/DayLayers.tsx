@@ -16,8 +16,13 @@ export function getDayCoordinates({ stops, legs }: TripDay): Coordinate[] {
 export function DayLayers({ day }: { day: TripDay }): ReactElement {
   return (
     <>
+      {/* A route ends on the nearest street, which can be some way from the pin. */}
       {day.legs.map((leg) => (
-        <RouteLine key={leg.from.item.id} path={leg.path} isApproximate={leg.isApproximate} />
+        <RouteLine
+          key={leg.from.item.id}
+          path={[leg.from, ...leg.path, leg.to].map(({ lat, lng }) => ({ lat, lng }))}
+          isApproximate={leg.isApproximate}
+        />
       ))}
       {day.stops.map(({ item, record }) => (
         <PinMarker

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/design-system';
@@ -26,15 +26,18 @@ function describeLegs(legs: Leg[], translator: Translator): { heading: string; c
   };
 }
 
-/** `legs` is not empty. */
-export function DayTotals({ legs }: { legs: Leg[] }): ReactElement {
+/** `legs` is not empty. `action` goes beside the figures. */
+export function DayTotals({ legs, action }: { legs: Leg[]; action?: ReactNode }): ReactElement {
   const translator = useTranslator();
   const { heading, caption } = describeLegs(legs, translator);
   return (
-    <View accessible className="shrink">
-      <AppText variant="heading" color="accent">
-        {heading}
-      </AppText>
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <AppText variant="heading" color="accent" className="max-w-full">
+          {heading}
+        </AppText>
+        {action}
+      </View>
       {caption !== '' && <AppText variant="caption">{caption}</AppText>}
       {sumLegs(legs).isApproximate && (
         <AppText variant="caption" color="warning">

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/components/layout/BackButton';
+import type { DateRange } from '@/domain/events';
 import { changeDetails, isRefusal } from '@/domain/trips/edits';
-import { type DateRange, getDayCount, type Trip } from '@/domain/trips/trip';
+import { getDayCount, type Trip } from '@/domain/trips/trip';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatRefusal, useEditTrip } from '@/hooks/useTrips';
 

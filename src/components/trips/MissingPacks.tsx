@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getPackOwner } from '@/components/downloads/packDescription';
 import { AppText, Button } from '@/design-system';
-import { findPackSummary, getPackKey, type PackRef } from '@/domain/packs';
+import { findPackSummary, getPackKey } from '@/domain/packs';
 import type { Trip } from '@/domain/trips/trip';
 import { findMissingPacks } from '@/domain/trips/tripPacks';
 import { useOwnedProducts } from '@/hooks/useAccess';
@@ -28,8 +28,6 @@ export function MissingPacks({ trip }: { trip: Trip }): ReactElement | null {
   });
   if (missingRefs.length === 0) return null;
 
-  const formatNames = (refs: PackRef[]): string =>
-    refs.map((ref) => getPackOwner(catalogue, ref, translator).name).join('; ');
   const unqueuedRefs = missingRefs.filter(
     (ref) => transfersByKey[getPackKey(ref)]?.state !== 'queued',
   );
@@ -41,11 +39,16 @@ export function MissingPacks({ trip }: { trip: Trip }): ReactElement | null {
 
   return (
     <View className="mt-4 gap-3 border-t border-border pt-4">
-      <AppText variant="caption" color="body" aria-live="polite">
-        {isEveryPackQueued
-          ? t('trips.pendingPacks', { names: formatNames(missingRefs) })
-          : t('trips.missingPacks', { names: formatNames(unqueuedRefs) })}
-      </AppText>
+      <View accessible className="gap-0.5">
+        <AppText variant="row" aria-live="polite">
+          {t(isEveryPackQueued ? 'trips.pendingPacks' : 'trips.missingPacks')}
+        </AppText>
+        {(isEveryPackQueued ? missingRefs : unqueuedRefs).map((ref) => (
+          <AppText key={getPackKey(ref)} variant="caption">
+            {getPackOwner(catalogue, ref, translator).name}
+          </AppText>
+        ))}
+      </View>
       {isEveryPackQueued ? (
         <Button label={t('trips.viewDownloads')} onPress={() => router.dismissTo('/downloads')} />
       ) : (

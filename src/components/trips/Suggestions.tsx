@@ -15,6 +15,9 @@ import { useTranslator } from '@/hooks/useTranslator';
 
 import { RecordCandidateRow, TourCandidateRow } from './CandidateRow';
 
+/** Keeps the tours, which then follow the list, within reach. */
+const MAX_NEARBY_COUNT = 20;
+
 interface SuggestionsProps {
   trip: Trip;
   dayIndex: number;
@@ -39,6 +42,7 @@ export function Suggestions({ trip, dayIndex }: SuggestionsProps): ReactElement 
   const origin =
     isDayStarted && latestStop?.destinationId === destinationId ? latestStop : undefined;
   const date = shiftDate(trip.startDate, dayIndex);
+  const records = suggestStops(catalogue, { destinationId, date, origin });
   const tours = useListedTours(destinationId);
 
   const tourSection = tours.length > 0 && (
@@ -52,7 +56,7 @@ export function Suggestions({ trip, dayIndex }: SuggestionsProps): ReactElement 
 
   return (
     <FlatList
-      data={suggestStops(catalogue, { destinationId, date, origin })}
+      data={origin ? records.slice(0, MAX_NEARBY_COUNT) : records}
       keyExtractor={(record) => getRefKey(getRecordRef(record))}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"

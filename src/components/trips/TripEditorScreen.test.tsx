@@ -58,11 +58,23 @@ it('shortens a route, and undoes it', async () => {
   expect(getStoredIds(app)).toEqual([['metekhi', 'narikala', 'abanotubani']]);
 });
 
+it('undoes adding a tour, and keeps the stop that the day already had', async () => {
+  const { app } = await renderTrip([['piazza']], { url: '/trips/trip/add' });
+
+  await pressButton(/Squares of Batumi/);
+  expect(getStoredIds(app)).toEqual([['piazza', 'europe-square', 'neptune-fountain']]);
+  await pressButton('Undo');
+
+  expect(getStoredIds(app)).toEqual([['piazza']]);
+});
+
 it('shows a saved note in its row', async () => {
   await renderTrip([['metekhi']]);
 
   await chooseItemAction('Metekhi Church', 'Add a note');
-  await typeText('Metekhi Church', 'Go early');
+  await advanceTime(() =>
+    fireEvent.changeText(screen.getByPlaceholderText(/^Tickets/), 'Go early'),
+  );
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: /Go early/ })).toBeOnTheScreen();
@@ -124,7 +136,7 @@ it('keeps the saved name of a sight that is deleted from the catalogue', async (
 
 it('names the missing pack until it is downloaded', async () => {
   await renderTrip([['sameba']]);
-  expect(screen.getByText('Not on this phone yet: Tbilisi: city guide')).toBeOnTheScreen();
+  expect(screen.getByText('Tbilisi: city guide')).toBeOnTheScreen();
 
   await pressButton(/^Download · /);
   await advanceTime(undefined, 1000);

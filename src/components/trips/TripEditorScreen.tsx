@@ -6,7 +6,7 @@ import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SCREEN_CONTENT_STYLE } from '@/components/layout/ScreenScrollView';
-import { Button, EmptyState } from '@/design-system';
+import { AppText, Button, EmptyState } from '@/design-system';
 import type { Trip } from '@/domain/trips/trip';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useReorderItem } from '@/hooks/useTripActions';
@@ -20,6 +20,8 @@ import { ItemSheet } from './ItemSheet';
 import { MissingPacks } from './MissingPacks';
 import { TripMenu } from './TripMenu';
 import { formatTripSize } from './tripText';
+
+const OPAQUE_CELL = { opacity: 1 };
 
 /** Leaves horizontal swipes to the day chips and the back gesture. */
 function createVerticalPan(): PanGesture {
@@ -56,16 +58,12 @@ export function TripEditorScreen({ trip, dayIndex }: TripEditorScreenProps): Rea
         />
       }
     >
-      <ScreenHeader
-        hasBackButton
-        title={trip.name}
-        subtitle={joinParts(formatDateRange(trip.startDate, trip.endDate), formatTripSize(trip, t))}
-        actions={<TripMenu trip={trip} />}
-      />
+      <ScreenHeader hasBackButton title={trip.name} actions={<TripMenu trip={trip} />} />
       <ReorderableList
         data={day.items}
         keyExtractor={(item) => item.id}
         panGesture={panGesture}
+        cellAnimations={OPAQUE_CELL}
         onReorder={handleReorder}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         renderItem={({ item }) => (
@@ -77,6 +75,9 @@ export function TripEditorScreen({ trip, dayIndex }: TripEditorScreenProps): Rea
         )}
         ListHeaderComponent={
           <>
+            <AppText variant="caption" className="pb-3">
+              {joinParts(formatDateRange(trip.startDate, trip.endDate), formatTripSize(trip, t))}
+            </AppText>
             <DayChips
               trip={trip}
               selectedDayIndex={dayIndex}

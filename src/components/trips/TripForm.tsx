@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { Banner, TextField } from '@/design-system';
+import type { DateRange } from '@/domain/events';
 import { changeStartDate } from '@/domain/trips/edits';
-import { type DateRange, getDayCount, MAX_DAY_COUNT } from '@/domain/trips/trip';
+import { getDayCount, MAX_DAY_COUNT } from '@/domain/trips/trip';
 import { MAX_NAME_LENGTH, type TripDetails, validateTripDetails } from '@/domain/trips/validation';
 import { useTranslator } from '@/hooks/useTranslator';
 import { joinParts } from '@/i18n/formatters';

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/components/layout/BackButton';
 import { deleteTrip } from '@/controllers/trips/tripCommands';
 import { ConfirmSheet, IconButton, Sheet, showToast } from '@/design-system';
 import type { Trip } from '@/domain/trips/trip';
@@ -35,7 +34,7 @@ export function TripMenu({ trip }: { trip: Trip }): ReactElement {
   }
 
   function confirmDeletion(): void {
-    navigateBack();
+    router.dismissTo('/trips');
     deleteTrip(stores, trip.id);
   }
 

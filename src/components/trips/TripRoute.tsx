@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { findDayIndex, getDayCount, getLocalDate, type Trip } from '@/domain/trips/trip';
@@ -11,10 +11,12 @@ interface TripRouteProps {
 }
 
 /** Resolves the route's `id` and `dayIndex`. The day defaults to today, or else to the first. */
-export function TripRoute({ children }: TripRouteProps): ReactElement {
+export function TripRoute({ children }: TripRouteProps): ReactElement | null {
   const { id, dayIndex = '' } = useLocalSearchParams<{ id: string; dayIndex?: string }>();
   const trip = useTrip(id);
-  if (!trip) return <NotFoundScreen />;
+  const [initialTripId] = useState(trip?.id);
+  // A deleted trip's screen stays mounted during its closing transition.
+  if (!trip) return initialTripId === id ? null : <NotFoundScreen />;
   const requestedDayIndex = /^\d+$/.test(dayIndex)
     ? Number(dayIndex)
     : findDayIndex(trip, getLocalDate(new Date()));

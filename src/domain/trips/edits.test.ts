@@ -8,6 +8,7 @@ import {
   removeItem,
   reorderDay,
   restoreItem,
+  revertAddition,
   setNote,
 } from './edits';
 import { createIds, createItem, createTestTrip, getIdsByDay } from './testing/trips';
@@ -44,6 +45,14 @@ describe('adding', () => {
       ['a', 'b'],
       ['b'],
     ]);
+  });
+
+  it('is undone except for the items edited in between', () => {
+    const edited = moveItem(setNote(createTestTrip([['a', 'b', 'c'], []]), 'a', 'Early'), 'b', {
+      dayIndex: 1,
+    });
+
+    expect(getIdsByDay(revertAddition(edited, 0, ['a', 'b', 'c']))).toEqual([['a'], ['b']]);
   });
 
   it('adds none of the items when they do not all fit', () => {

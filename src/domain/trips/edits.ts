@@ -1,5 +1,5 @@
+import type { DateRange } from '../events';
 import {
-  type DateRange,
   findNewRefs,
   getDayCount,
   getDayItems,
@@ -65,6 +65,14 @@ export function addItems(trip: Trip, dayIndex: number, items: UnpositionedItem[]
   const day = days[dayIndex];
   if (!day) return { reason: 'conflict' };
   day.push(...findNewRefs(day, items));
+  return applyDays(trip, days);
+}
+
+/** Undoes `addItems`, except for the items that have since been given a note or another day. */
+export function revertAddition(trip: Trip, dayIndex: number, itemIds: string[]): EditResult {
+  const isReverted = (item: TripItem): boolean =>
+    itemIds.includes(item.id) && item.dayIndex === dayIndex && item.note === null;
+  const days = getDays(trip).map((day) => day.filter((item) => !isReverted(item)));
   return applyDays(trip, days);
 }
 

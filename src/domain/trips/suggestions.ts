@@ -2,6 +2,7 @@ import { getDistanceM } from '@ambavi/contract';
 
 import { type Catalogue, filterByDestination } from '../catalogue';
 import { getDestinationCenter } from '../destinations';
+import { isEventInRange } from '../events';
 import { findStops, type StopRecord } from './stops';
 import type { Trip } from './trip';
 
@@ -27,7 +28,8 @@ export function suggestStops(
   if (!destination) return [];
   const center = origin ?? getDestinationCenter(destination);
   const places = filterByDestination(catalogue.places, destinationId).filter(
-    ({ eventStart, eventEnd }) => (eventStart ?? date) <= date && date <= (eventEnd ?? date),
+    (place) =>
+      place.category !== 'event' || isEventInRange(place, { startDate: date, endDate: date }),
   );
   return [...filterByDestination(catalogue.sights, destinationId), ...places]
     .filter((record) => record !== origin)

@@ -6,6 +6,8 @@ import { z } from 'zod';
 
 import { localizedTextSchema } from '@ambavi/contract';
 
+import type { DateRange } from '../events';
+
 export const MAX_DAY_COUNT = 30;
 export const MAX_DAY_ITEM_COUNT = 40;
 
@@ -25,12 +27,6 @@ export type TripItem = z.infer<typeof tripItemSchema>;
 
 /** An item apart from its position, which `replaceDays` assigns. */
 export type UnpositionedItem = Omit<TripItem, 'tripId' | 'dayIndex' | 'order'>;
-
-/** Calendar dates as `YYYY-MM-DD`, never instants. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 export const tripSchema = z
   .object({

@@ -1,7 +1,8 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { object, string, ValidationError } from 'yup';
 
-import { type DateRange, getDayCount, MAX_DAY_COUNT } from './trip';
+import type { DateRange } from '../events';
+import { getDayCount, MAX_DAY_COUNT } from './trip';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 200;
