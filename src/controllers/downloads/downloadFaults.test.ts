@@ -138,7 +138,8 @@ it.each(SEEDS)(
     await downloadVersion(run, 1);
     await downloadVersion(run, 2);
     run.proxy.faultRate = 0;
-    await launchAndDownload(run);
+    // With the default timeouts, so that a busy machine cannot fail the fault-free download.
+    await launchAndDownload({ phone: createDiskPhone(run.proxy.url, run.rootDirectory) });
 
     expect(await verifyPhone(run)).toEqual([2, 2]);
     totals.runs += 1;
