@@ -3,9 +3,14 @@ import { createInterface } from 'node:readline';
 
 import type { Environment } from '../../server/src/config.ts';
 
+interface RunOptions {
+  environment: Environment;
+  workingDirectory?: string;
+}
+
 export interface ChildProcesses {
   /** Runs Node with `nodeArguments`, prints its lines after `name`, and resolves to its exit code. */
-  run(name: string, nodeArguments: string[], environment: Environment): Promise<number | null>;
+  run(name: string, nodeArguments: string[], options: RunOptions): Promise<number | null>;
   stopAll(): Promise<void>;
 }
 
@@ -19,8 +24,9 @@ export function createChildProcesses(): ChildProcesses {
   }
 
   return {
-    run(name, nodeArguments, environment) {
+    run(name, nodeArguments, { environment, workingDirectory }) {
       const child = spawn(process.execPath, nodeArguments, {
+        cwd: workingDirectory,
         env: { ...process.env, ...environment },
         stdio: ['ignore', 'pipe', 'pipe'],
       });

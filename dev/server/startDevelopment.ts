@@ -20,7 +20,9 @@ function resolvePath(relativePath: string): string {
 
 async function runPublisher(databaseUrl: string): Promise<void> {
   const nodeArguments = ['--import', 'tsx', resolvePath('publishInBackground.ts')];
-  const exitCode = await children.run('content', nodeArguments, { DATABASE_URL: databaseUrl });
+  const exitCode = await children.run('content', nodeArguments, {
+    environment: { DATABASE_URL: databaseUrl },
+  });
   if (exitCode)
     console.error('Publishing failed. Fix the errors above, then run npm run dev again.');
 }
@@ -31,10 +33,10 @@ async function runMetro(entry: 'phone' | 'browser', config: DevelopmentConfig): 
     entry === 'phone'
       ? ['--dev-client', `--port=${config.metroPort}`]
       : [`--port=${config.previewPort}`];
-  const exitCode = await children.run(
-    entry,
-    [EXPO_CLI_PATH, 'start', resolvePath(`../${entry}`), ...flags],
-    {
+  const exitCode = await children.run(entry, [EXPO_CLI_PATH, 'start', ...flags], {
+    // NativeWind recognises its generated styles only when this is the project root.
+    workingDirectory: resolvePath(`../${entry}`),
+    environment: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
@@ -43,7 +45,7 @@ async function runMetro(entry: 'phone' | 'browser', config: DevelopmentConfig): 
       EXPO_PUBLIC_DEVELOPMENT_API_PORT: String(config.server.port),
       REACT_NATIVE_PACKAGER_HOSTNAME: config.networkAddress,
     },
-  );
+  });
   throw new Error(`Metro for dev/${entry} stopped with exit code ${exitCode}.`);
 }
 

@@ -38,6 +38,7 @@ export function BrowserDatePicker({
         borderRadius: radii.thumbnail,
         background: colors.control,
         color: colors.text,
+        colorScheme: 'dark',
         font: '16px system-ui, sans-serif',
       }}
     />
