@@ -5,11 +5,11 @@ name:
   ka: ძველი ბულვარი
 description:
   en: |-
-    A formal restaurant beside the seaside park, with Georgian and European dishes and often live music. Choose it for the evening when you dress up.
+    A restaurant beside the seaside park from which it takes its name. Convenient for dinner after the sunset walk along the promenade.
   ru: |-
-    Парадный ресторан у приморского парка: грузинская и европейская кухня, нередко живая музыка. Подойдёт для нарядного вечера.
+    Ресторан у приморского парка, в честь которого он и назван. Удобно поужинать после прогулки по набережной на закате.
   ka: |-
-    საზეიმო რესტორანი ზღვისპირა პარკთან: ქართული და ევროპული სამზარეულო, ხშირად ცოცხალი მუსიკა. განსაკუთრებული საღამოსთვის გამოგადგებათ.
+    რესტორანი ზღვისპირა პარკთან, რომლის სახელსაც ატარებს. მოსახერხებელია ვახშმისთვის, ბულვარში საღამოს გასეირნების შემდეგ.
 lat: 41.65079
 lng: 41.62931
 osmId: node/4327597193

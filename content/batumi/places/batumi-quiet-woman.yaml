@@ -5,11 +5,11 @@ name:
   ka: The Quiet Woman
 description:
   en: |-
-    A British-style pub on the Piazza, all dark wood and draught beer. The outdoor tables are well placed for the musicians who play in the square.
+    A pub with an English name on an Italian-looking square. Stop for a beer after you have walked round the Piazza's mosaic.
   ru: |-
-    Паб в британском духе на Пьяцце: тёмное дерево и разливное пиво. С уличных столиков хорошо слышно музыкантов.
+    Паб с английским названием на площади в итальянском вкусе. Загляните на кружку пива, когда рассмотрите мозаику Пьяццы.
   ka: |-
-    ბრიტანული ყაიდის პაბი პიაცაზე: მუქი ხე და ჩამოსასხმელი ლუდი. გარე მაგიდებიდან მოედნის მუსიკოსები კარგად ისმის.
+    ინგლისურსახელიანი პაბი იტალიურ ყაიდაზე ნაშენ მოედანზე. პიაცის მოზაიკას რომ დაათვალიერებთ, ლუდის დასალევად შეიარეთ.
 lat: 41.64919
 lng: 41.64085
 osmId: node/5628920121

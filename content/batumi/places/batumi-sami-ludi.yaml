@@ -5,11 +5,11 @@ name:
   ka: სამი ლუდი
 description:
   en: |-
-    The name means three beers, which is about the right number. A small old-town bar for craft brews and easy conversation with strangers.
+    The name means three beers. A small bar in the old town, for an evening when you have had enough wine.
   ru: |-
-    Название значит «три пива», и это примерно верная доза. Маленький крафтовый бар в старом городе, где легко разговориться.
+    Название значит «три пива». Маленький бар в старом городе, на случай, если от вина захочется отдохнуть.
   ka: |-
-    სახელი ზომასაც გკარნახობთ. პატარა ბარი ძველ ქალაქში, სადაც კრაფტ-ლუდს დალევთ და უცნობებსაც ადვილად გამოელაპარაკებით.
+    პატარა ლუდის ბარი ძველ ქალაქში, იმ საღამოსთვის, როცა ღვინისგან დასვენება მოგინდებათ.
 lat: 41.65149
 lng: 41.63902
 osmId: node/6709332785

@@ -5,11 +5,11 @@ name:
   ka: Uncle Feng's
 description:
   en: |-
-    Chinese home cooking in a small old-town room, popular with Batumi's foreign residents. Noodles and stir-fries make a welcome change after a week of bread and cheese.
+    Chinese cooking in the old town. Noodles and stir-fries make a welcome change after a week of bread and cheese.
   ru: |-
-    Домашняя китайская кухня в маленьком зале старого города. Лапша и блюда из вока радуют после недели хлеба и сыра.
+    Китайская кухня в старом городе. Лапша и блюда из вока радуют после недели хлеба и сыра.
   ka: |-
-    ჩინური შინაური სამზარეულო ძველი ქალაქის პატარა დარბაზში. ატრია და ვოკის კერძები ცომისა და ყველის შემდეგ სასიამოვნო ცვლილებაა.
+    ჩინური სამზარეულო ძველ ქალაქში. ატრია და ვოკის კერძები ერთი კვირის ხაჭაპურის შემდეგ ნამდვილად გესიამოვნებათ.
 lat: 41.6512
 lng: 41.64224
 osmId: node/4616512689

@@ -7,9 +7,8 @@ aliases:
   - Statue of Love
   - Статуя любви
 sightType: artwork
-lat: 41.6557
-lng: 41.6431
-isCoordinateVerified: false
+lat: 41.65558
+lng: 41.64307
 radiusM: 70
 illustration: ali-and-nino
 photos:

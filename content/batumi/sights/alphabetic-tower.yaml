@@ -23,7 +23,7 @@ description:
 
     Choose one letter and trace its curve. The script is unlike that of any neighbour. It has no capitals in everyday use, and each letter stands for one sound, so words are read just as they are written. The oldest securely dated inscriptions are from the fifth century. A medieval chronicle credits the invention to King Parnavaz, some seven hundred years earlier, though scholars generally link it to the coming of Christianity.
 
-    If a hundred and thirty metres of steel seems a lot for an alphabet, consider April 1978. Moscow's officials planned to end the status of Georgian as the republic's state language. Thousands marched in Tbilisi, knowing that troops were waiting, and the Soviet government, astonishingly, gave way.
+    If a hundred and thirty metres of steel seems a lot for an alphabet, consider April 1978. Soviet officials planned to end the status of Georgian as the republic's state language. Thousands marched in Tbilisi, knowing that troops were waiting, and the government, astonishingly, gave way.
   ru: |-
     По башне вьются две ленты, знакомые по урокам биологии: это двойная спираль ДНК. Только вместо генетического кода на ней тридцать три буквы грузинского алфавита, каждая выше человека. Испанский архитектор Альберто Доминго Кабо высказался предельно ясно: вот из чего сделаны грузины.
 

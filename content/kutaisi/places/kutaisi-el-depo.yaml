@@ -5,11 +5,11 @@ name:
   ka: ელ დეპო
 description:
   en: |-
-    A busy, inexpensive khinkali house just across the White Bridge. Local parties order dumplings by the dozen, with pickles and something from the grill.
+    A khinkali house just across the White Bridge. Local parties order dumplings by the dozen, with pickles and something from the grill.
   ru: |-
-    Шумная недорогая хинкальная за Белым мостом. Местные компании заказывают десятками, добавляя соленья и шашлык.
+    Хинкальная за Белым мостом. Местные компании заказывают десятками, добавляя соленья и шашлык.
   ka: |-
-    ხმაურიანი, იაფი სახინკლე თეთრი ხიდის გადაღმა. ქუთაისელები ხინკალს ათობით უკვეთავენ, მწნილთან და მწვადთან ერთად.
+    სახინკლე თეთრი ხიდის გადაღმა. ქუთაისელები ხინკალს ათობით უკვეთავენ, მწნილთან და მწვადთან ერთად.
 lat: 42.26797
 lng: 42.69791
 osmId: node/5073107021

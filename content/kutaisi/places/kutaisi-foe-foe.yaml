@@ -5,11 +5,11 @@ name:
   ka: ჩაის სახლი „ფოე-ფოე“
 description:
   en: |-
-    A bohemian tea room near the opera house, with mismatched furniture, light meals and pots of Georgian tea. The natural refuge on a wet afternoon.
+    A tea house near the opera, and a refuge on a wet afternoon. Ask for Georgian tea, which is grown in this part of the country.
   ru: |-
-    Богемная чайная рядом с оперой: разномастная мебель, лёгкая еда и грузинский чай. Лучшее убежище в дождливый день.
+    Чайная рядом с оперой, где можно переждать дождь. Спросите грузинский чай: его выращивают как раз на западе страны.
   ka: |-
-    ბოჰემური ჩაის სახლი ოპერასთან: ნაირგვარი ავეჯი, მსუბუქი კერძები და ქართული ჩაი. წვიმიან დღეს საუკეთესო თავშესაფარია.
+    ჩაის სახლი ოპერასთან, სადაც წვიმის გადაღებას დაელოდებით. ქართული ჩაი იკითხეთ: ის სწორედ დასავლეთ საქართველოში მოჰყავთ.
 lat: 42.27061
 lng: 42.70266
 osmId: node/3598537290

@@ -5,11 +5,11 @@ name:
   ka: პაპავერო
 description:
   en: |-
-    An atmospheric dining room in the restored old quarter, mixing Georgian dishes with pasta and other European plates. Handy when a group cannot agree.
+    A restaurant in the old centre whose name is Italian for poppy. Handy for dinner after a walk through the Royal Quarter.
   ru: |-
-    Атмосферный зал в старом квартале, где грузинские блюда соседствуют с пастой. Выручает, когда компания не может договориться.
+    Ресторан в старом центре; по-итальянски его название значит «мак». Удобно поужинать после прогулки по Королевскому кварталу.
   ka: |-
-    სასიამოვნო დარბაზი ძველ უბანში, სადაც ქართულ კერძებთან ერთად პასტაცაა. გამოგადგებათ, როცა მეგობრები ვერ თანხმდებიან.
+    რესტორანი ძველ ცენტრში; მისი სახელი იტალიურად ყაყაჩოს ნიშნავს. მოსახერხებელია ვახშმისთვის, სამეფო უბანში გასეირნების შემდეგ.
 lat: 42.26998
 lng: 42.70212
 osmId: node/4391815793

@@ -5,11 +5,11 @@ name:
   ka: პრაღა
 description:
   en: |-
-    A Czech-themed beer restaurant near the history museum, with draught lager and hearty plates to match. It suits a noisy table of friends.
+    A restaurant named after the Czech capital, a short walk from the history museum. Try it when you would rather have beer than wine.
   ru: |-
-    Пивной ресторан в чешском духе возле исторического музея: разливной лагер и сытные закуски. Подойдёт для шумной компании.
+    Ресторан, названный в честь чешской столицы, в двух шагах от исторического музея. Загляните, если хочется пива, а не вина.
   ka: |-
-    ჩეხური ყაიდის ლუდის რესტორანი ისტორიულ მუზეუმთან: ჩამოსასხმელი ლუდი და ნოყიერი კერძები. ხმაურიან სამეგობროს მოუხდება.
+    ჩეხეთის დედაქალაქის სახელობის რესტორანი ისტორიულ მუზეუმთან ახლოს. შეიარეთ, თუ ღვინოს ლუდი გირჩევნიათ.
 lat: 42.26884
 lng: 42.70371
 osmId: node/4331058706

@@ -5,11 +5,11 @@ name:
   ka: საფერე
 description:
   en: |-
-    A wine-minded restaurant on the right bank, pairing carefully presented Georgian dishes with bottles from small Imeretian cellars. Good for a quieter dinner.
+    A restaurant on the right bank of the Rioni, serving Georgian food and wine. Ask what they have from small Imeretian cellars.
   ru: |-
-    Винный ресторан на правом берегу: аккуратно поданные грузинские блюда и бутылки небольших имеретинских хозяйств. Хорош для тихого ужина.
+    Ресторан на правом берегу Риони с грузинской кухней и вином. Спросите, что есть из вин небольших имеретинских хозяйств.
   ka: |-
-    ღვინის რესტორანი მარჯვენა ნაპირზე: ლამაზად მორთმეული ქართული კერძები და მცირე იმერული მარნების ღვინო. მშვიდი ვახშმისთვის კარგია.
+    რესტორანი რიონის მარჯვენა ნაპირზე, ქართული კერძებითა და ღვინით. იკითხეთ, რა აქვთ მცირე იმერული მარნებიდან.
 lat: 42.26902
 lng: 42.69808
 osmId: node/5121962225

@@ -7,9 +7,8 @@ aliases:
   - Kolkheti relief
   - Кутаисский рынок
 sightType: market
-lat: 42.2724
-lng: 42.7013
-isCoordinateVerified: false
+lat: 42.27205
+lng: 42.7016
 radiusM: 100
 illustration: market-1
 photos:

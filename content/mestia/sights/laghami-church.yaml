@@ -6,7 +6,7 @@ sightType: church
 lat: 43.0497
 lng: 42.7405
 isCoordinateVerified: false
-radiusM: 250
+radiusM: 320
 illustration: church-4
 description:
   en: |-

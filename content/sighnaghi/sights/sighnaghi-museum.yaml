@@ -6,10 +6,10 @@ aliases:
   - Pirosmani
   - Пиросмани
 sightType: museum
-lat: 41.6186
+lat: 41.6191
 lng: 45.9229
 isCoordinateVerified: false
-radiusM: 90
+radiusM: 130
 illustration: museum-1
 description:
   en: |-

@@ -23,18 +23,18 @@ description:
   en: |-
     You have probably seen this bell tower already, since it stands in nearly every picture of Sighnaghi. Up close, you can see how tightly the church is pressed against the old defences, which wrap half of its yard. The stepped roof suggests a basilica with three aisles, but that is an illusion: inside is a single vaulted hall. Look for the small open belfry riding on the ridge, and the crosses set in relief on the gables.
 
-    The building also remembers neighbours who have mostly gone. It was raised for the town's Armenian parish, and today serves the Georgian Orthodox. When a Swiss traveller, Dubois de Montpéreux, passed through in the 1830s, he found that most of the townspeople were Armenians, living by trade and crafts.
+    The building also remembers neighbours who have mostly gone. It was raised for the town's Armenian parish, and today serves the Georgian Orthodox. In the nineteenth century most of the townspeople were Armenians, living by trade and crafts.
 
     Farmers came up from the valley with wine and wool and went home with boots, pots and cloth. When the railway later took its business to the plain, Sighnaghi stopped growing, which is largely why its old streets survive.
   ru: |-
     Эту колокольню вы наверняка уже видели: она есть почти на каждом снимке Сигнахи. Вблизи заметно, как тесно церковь прижалась к старой стене, охватившей половину двора. Ступенчатая крыша обещает трёхнефную базилику, но это обман: внутри один сводчатый зал. Найдите маленькую звонницу на коньке и рельефные кресты на фронтонах.
 
-    Здание помнит соседей, которых здесь почти не осталось. Его построили для армянского прихода, а сегодня это грузинский православный храм. Швейцарский путешественник Дюбуа де Монпере в тридцатых годах девятнадцатого века застал город в основном армянским, торговым и ремесленным.
+    Здание помнит соседей, которых здесь почти не осталось. Его построили для армянского прихода, а сегодня это грузинский православный храм. В девятнадцатом веке большинство горожан составляли армяне, торговцы и ремесленники.
 
     Крестьяне везли сюда вино и шерсть, а увозили сапоги, посуду и ткани. Потом железная дорога увела торговлю на равнину, Сигнахи перестал расти и во многом поэтому сохранил старые улицы.
   ka: |-
     ეს სამრეკლო ალბათ უკვე გინახავთ: სიღნაღის თითქმის ყველა ფოტოზეა. ახლოდან ჩანს, როგორ მიჰკვრია ეკლესია ძველ გალავანს, რომელიც ეზოს ნახევარს შემოსდევს. საფეხუროვანი სახურავი სამნავიან ბაზილიკას გაფიქრებინებთ, მაგრამ შიგნით ერთი კამაროვანი დარბაზია. მოძებნეთ კეხზე შემომჯდარი პატარა ფანჩატური და ფრონტონებზე გამოყვანილი რელიეფური ჯვრები.
 
-    შენობას ის მეზობლებიც ახსოვს, რომლებიც აქ თითქმის აღარ ცხოვრობენ. ის სომხური მრევლისთვის აიგო, დღეს კი ქართული მართლმადიდებლური ტაძარია. შვეიცარიელ მოგზაურ დიუბუა დე მონპერეს მეცხრამეტე საუკუნის ოცდაათიან წლებში ქალაქში უმეტესად სომეხი ვაჭრები და ხელოსნები დახვდნენ.
+    შენობას ის მეზობლებიც ახსოვს, რომლებიც აქ თითქმის აღარ ცხოვრობენ. ის სომხური მრევლისთვის აიგო, დღეს კი ქართული მართლმადიდებლური ტაძარია. მეცხრამეტე საუკუნეში ქალაქში უმეტესად სომეხი ვაჭრები და ხელოსნები ცხოვრობდნენ.
 
     გლეხებს ველიდან ღვინო და მატყლი ამოჰქონდათ, შინ კი ჩექმა, ჭურჭელი და ქსოვილი მიჰქონდათ. მერე რკინიგზამ ვაჭრობა ბარში ჩაიტანა, სიღნაღის ზრდა შეჩერდა და ძველი ქუჩებიც დიდწილად ამიტომ შემორჩა.

@@ -5,11 +5,11 @@ name:
   ka: კაფე „კოშკი“
 description:
   en: |-
-    A family café whose name means tower, serving hot kubdari and khachapuri in the middle of Ushguli. Bring cash, and time.
+    A village café whose name means tower, in the middle of Ushguli. Ask for kubdari, the Svan meat bread, and bring cash.
   ru: |-
-    Семейное кафе в середине Ушгули. Подают горячие кубдари и хачапури. Возьмите наличные и не спешите.
+    Сельское кафе в центре Ушгули. Спросите кубдари, сванскую лепёшку с мясом, и захватите наличные.
   ka: |-
-    საოჯახო კაფე შუა უშგულში, ცხელი კუბდარითა და ხაჭაპურით. იქონიეთ ნაღდი ფული და ნუ იჩქარებთ.
+    სოფლის კაფე შუა უშგულში. ცხელი კუბდარი იკითხეთ და ნაღდი ფული თან იქონიეთ.
 lat: 42.91521
 lng: 43.01356
 osmId: node/1152554412

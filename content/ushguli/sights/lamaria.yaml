@@ -25,19 +25,19 @@ description:
 
     Lamaria is what Svans call the Virgin Mary. It is also the name of their old goddess of the hearth, grain and childbirth, and women's prayers here have never drawn a sharp line between the two. The church dates from the ninth or tenth century. Let your eyes adjust inside, and faces emerge from two layers of medieval painting.
 
-    Ushguli tells a proud story about this place. A prince named Puta Dadeshkeliani tried to make its free people his subjects. They invited him to a feast here, aimed a gun at him from hiding, and tied a cord to the trigger. Then everyone pulled together, so that no single family would bear the blood feud.
+    Look for a large stone seat in the yard. A legend ties it to Puta Dadeshkeliani, a prince from Becho who already ruled most of Svaneti and would not rest until he had Ushguli too. The villagers had never had a master and did not want one. It was on this seat, they say, that he was killed.
   ru: |-
     За этим холмом домов больше нет, только пастбища, лёд и стена Шхары. Это высочайшая гора Грузии, около пяти тысяч двухсот метров, и из её ледника рождается Ингури. На таком фоне стоят низкая церковь, ограда и одна башня.
 
     Ламарией сваны зовут Деву Марию. Так же звали их древнюю богиню очага, зерна и материнства, и женские молитвы никогда строго их не различали. Храм построен в девятом или десятом веке. Дайте глазам привыкнуть, и из двух слоёв росписи проступят лица.
 
-    Об этом месте рассказывают гордое предание. Князь Пута Дадешкелиани хотел подчинить вольных ушгульцев. Его позвали сюда на пир, навели из укрытия ружьё и привязали к курку верёвку. Потянули все вместе, чтобы кровная месть не легла на одну семью.
+    Найдите во дворе большое каменное сиденье. Легенда связывает его с князем Путой Дадешкелиани из Бечо, который подчинил почти всю Сванетию и захотел получить ещё и Ушгули. Вольные ушгульцы господина над собой не потерпели. Говорят, на этом самом камне его и убили.
   ka: |-
     ამ ბორცვის იქით სახლები აღარ არის, მხოლოდ საძოვარი, ყინული და შხარის კედელია. ეს საქართველოს უმაღლესი მთაა, დაახლოებით ხუთი ათას ორასი მეტრი, და ენგური მისი მყინვარიდან იბადება. ამ ფონზე დაბალი ეკლესია, გალავანი და ერთი კოშკი დგას.
 
     ლამარიას სვანები ღვთისმშობელს უწოდებენ. ასევე ერქვა კერიის, მარცვლეულისა და დედობის ძველ ქალღმერთს და ქალთა ლოცვაში ისინი მკვეთრად არასოდეს გამიჯნულა. ტაძარი მეცხრე ან მეათე საუკუნისაა. თვალი სიბნელეს შეაჩვიეთ და მხატვრობის ორი ფენიდან სახეები გამოჩნდება.
 
-    ამ ადგილზე ამაყ გადმოცემას ჰყვებიან. თავადმა ფუთა დადეშქელიანმა თავისუფალი უშგულელების დამორჩილება მოინდომა. ის აქ ნადიმზე მოიწვიეს, საფარიდან თოფი დაუმიზნეს და სასხლეტს თოკი გამოაბეს. ყველამ ერთად გამოსწია, რომ სისხლი ერთ ოჯახს არ დასდებოდა.
+    ეზოში მოზრდილი ქვის სავარძელი მოძებნეთ. ლეგენდა მას ბეჩოელ თავადს, ფუთა დადეშქელიანს უკავშირებს, რომელმაც სვანეთის დიდი ნაწილი დაიპყრო და უშგულზეც გამოილაშქრა. თავისუფალმა უშგულელებმა ბატონი არ ინდომეს. ამბობენ, თავადს სიცოცხლე სწორედ ამ ქვაზე მოუსწრაფეს.
 visitorInfo:
   en: A working monastery. Dress modestly and ask before taking photographs inside.
   ru: Действующий монастырь. Оденьтесь скромно и спросите разрешения на съёмку.
