@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Chip, Icon, Row, Sheet } from '@/design-system';
+import { TripDateField } from '@/components/trips/TripDateField';
+import { Button, Chip, Sheet } from '@/design-system';
 import { createDateRange, type DateRange, setRangeBound } from '@/domain/events';
-import { useApp } from '@/hooks/useApp';
 import { useTranslator } from '@/hooks/useTranslator';
 
 const DEFAULT_DAY_COUNT = 7;
@@ -22,17 +22,11 @@ interface EventDatesSheetProps {
 }
 
 export function EventDatesSheet(props: EventDatesSheetProps): ReactElement {
-  const { DatePicker } = useApp().services;
-  const { t, lang, formatDate } = useTranslator();
+  const { t } = useTranslator();
   const [range, setRange] = useState(
     props.initialRange ?? createDateRange(props.today, DEFAULT_DAY_COUNT),
   );
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
-
-  function selectDate(bound: keyof DateRange, date: string): void {
-    setRange(setRangeBound(range, bound, date));
-    setEditedBound(null);
-  }
 
   return (
     <Sheet title={t('places.datesTitle')} onClose={props.onClose}>
@@ -40,34 +34,22 @@ export function EventDatesSheet(props: EventDatesSheetProps): ReactElement {
         {PRESET_DAY_COUNTS.map((days) => (
           <Chip
             key={days}
+            className="grow"
             label={t('places.nextDays', { days })}
             onPress={() => props.onApply(createDateRange(props.today, days))}
           />
         ))}
       </View>
-      <View>
-        {BOUNDS.map(({ bound, labelKey }) => (
-          <View key={bound}>
-            <Row
-              leading={<Icon name="calendar" color={editedBound === bound ? 'accent' : 'muted'} />}
-              title={t(labelKey)}
-              caption={formatDate(range[bound], 'EEEE, d MMMM yyyy')}
-              captionColor="body"
-              trailing={<Icon name="chevron-down" size={18} color="muted" />}
-              onPress={() => setEditedBound(editedBound === bound ? null : bound)}
-            />
-            {editedBound === bound && (
-              <DatePicker
-                value={range[bound]}
-                lang={lang}
-                accessibilityLabel={t(labelKey)}
-                onSelect={(date) => selectDate(bound, date)}
-                onDismiss={() => setEditedBound(null)}
-              />
-            )}
-          </View>
-        ))}
-      </View>
+      {BOUNDS.map(({ bound, labelKey }) => (
+        <TripDateField
+          key={bound}
+          label={t(labelKey)}
+          value={range[bound]}
+          isOpen={editedBound === bound}
+          onOpenChange={(isOpen) => setEditedBound(isOpen ? bound : null)}
+          onChange={(date) => setRange(setRangeBound(range, bound, date))}
+        />
+      ))}
       <Button
         variant="primary"
         label={t('places.showEvents')}

@@ -32,7 +32,7 @@ function PlaceSchedule({ place, today }: { place: Place; today: string }): React
   const dates = getEventDates(place);
   const isToday = isEventInRange(place, { startDate: today, endDate: today });
   return (
-    <>
+    <View className="-my-2">
       {dates && (
         <Row
           leading={<Icon name="calendar" color="muted" />}
@@ -48,7 +48,7 @@ function PlaceSchedule({ place, today }: { place: Place; today: string }): React
           caption={place.hoursText ?? t('places.hoursUnknown')}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -72,6 +72,7 @@ function PlaceDetails({ place }: { place: Place }): ReactElement {
       >
         <View className="gap-4">
           {hasEnded && <Banner icon="calendar" message={t('places.ended')} />}
+          <PlaceSchedule place={place} today={today} />
           {destination && (
             <MapPreview
               destination={destination}
@@ -89,10 +90,7 @@ function PlaceDetails({ place }: { place: Place }): ReactElement {
           )}
           {!hasEnded && <VisitActions refType="place" refId={place.id} />}
           <CatalogueParagraphs text={place.description} />
-          <View>
-            <PlaceSchedule place={place} today={today} />
-            <DriverCardRow name={place.name} />
-          </View>
+          <DriverCardRow name={place.name} />
         </View>
       </ArticleLayout>
     </Screen>

@@ -13,7 +13,7 @@ export const about = defineMessages({
     privacyAccount:
       'There are no accounts, ads or analytics. Your trips, settings and listening history stay on your phone, and in its own backup if you use one.',
     privacyLocation:
-      'Auto-play works on the phone. To draw a route, for directions or a day of a trip, its start and end go to our server, which does not store or log them.',
+      'Auto-play works on the phone. Directions send your position and your destination to our server, and a trip sends the positions of its stops. The server does not store or log them.',
     privacyPurchases:
       'Apple or Google takes the payment, and we never see your card. The receipt goes to our server to unlock the audio, and is not kept there.',
     privacyNetwork:
@@ -43,7 +43,7 @@ export const about = defineMessages({
     privacyAccount:
       'Здесь нет аккаунтов, рекламы и аналитики. Поездки, настройки и история прослушивания хранятся в телефоне и в его резервной копии, если она включена.',
     privacyLocation:
-      'Автозапуск работает в самом телефоне. Чтобы построить маршрут до места или на день поездки, его начало и конец отправляются на наш сервер. Он их не сохраняет и не записывает в журнал.',
+      'Автозапуск работает в самом телефоне. Для маршрута на наш сервер отправляются ваша геопозиция и конечная точка, а для поездки — координаты её остановок. Он их не сохраняет и не записывает в журнал.',
     privacyPurchases:
       'Оплату принимает Apple или Google, вашу карту мы не видим. Чек отправляется на наш сервер, чтобы открыть аудио, и там не хранится.',
     privacyNetwork:
@@ -82,7 +82,7 @@ export const about = defineMessages({
     privacyAccount:
       'აქ არ არის ანგარიშები, რეკლამა და ანალიტიკა. გეგმები, პარამეტრები და მოსმენის ისტორია ტელეფონში რჩება და მის სარეზერვო ასლში, თუ ასეთს იყენებთ.',
     privacyLocation:
-      'ავტოჩართვა ტელეფონშივე მუშაობს. ადგილამდე ან გეგმის დღის მარშრუტის ასაგებად მისი დასაწყისი და ბოლო ჩვენს სერვერს ეგზავნება, რომელიც მათ არ ინახავს და არ აღრიცხავს.',
+      'ავტოჩართვა ტელეფონშივე მუშაობს. მარშრუტის ასაგებად ჩვენს სერვერს თქვენი მდებარეობა და დანიშნულების ადგილი ეგზავნება, გეგმისთვის კი მისი გაჩერებების კოორდინატები. სერვერი მათ არ ინახავს და არ აღრიცხავს.',
     privacyPurchases:
       'გადახდას Apple ან Google იღებს და თქვენს ბარათს ვერ ვხედავთ. ქვითარი აუდიოს გასახსნელად ჩვენს სერვერს ეგზავნება და იქ არ ინახება.',
     privacyNetwork:
