@@ -8,12 +8,19 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { dismissCorruptionIssues, flushStores } from '@/store/storageRecovery';
 
 export function StorageIssueBanner(): ReactElement | null {
-  const { stores } = useApp();
+  const { stores, controllers } = useApp();
   const { t } = useTranslator();
   const issue = useAppStore('storageIssues', (issues) => Object.values(issues).find(Boolean));
   if (!issue) return null;
+
+  function retryWrites(): void {
+    void flushStores(stores);
+    // A sync repeats a failed write of the catalogue file.
+    void controllers.catalogue.sync();
+  }
+
   const actions = {
-    writeFailed: { label: t('common.retry'), onPress: () => void flushStores(stores) },
+    writeFailed: { label: t('common.retry'), onPress: retryWrites },
     corrupt: { label: t('common.close'), onPress: () => dismissCorruptionIssues(stores) },
     newerVersion: undefined,
     readFailed: undefined,
