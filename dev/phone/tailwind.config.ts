@@ -1,0 +1,1 @@
+export { entryTailwindConfig as default } from '../tailwindConfig';
