@@ -13,8 +13,8 @@ radiusM: 110
 illustration: monastery-2
 description:
   en: |-
-    The name means green flower, and this hill on the quiet side of the river suits it. Churches of very different ages stand close together, from a small medieval chapel to a large domed one, all dedicated to the Archangels. Around them lies Kutaisi's pantheon, where the city buries its writers, actors and scholars. Wander among the sculpted headstones, then look across the valley: Bagrati Cathedral faces you from the opposite height.
+    The name means green flower, and this hill on the quiet side of the river suits it. Churches of very different ages stand close together, and the oldest, now a ruin, goes back a thousand years. Around them lies Kutaisi's pantheon, where the city buries its writers, actors and scholars. Wander among the sculpted headstones, then look across the valley: Bagrati Cathedral faces you from the opposite height.
   ru: |-
-    Название означает «зелёный цветок», и тихому холму над рекой оно идёт. Здесь рядом стоят храмы разных эпох, от маленькой средневековой часовни до большого купольного, и все посвящены архангелам. Вокруг лежит кутаисский пантеон, где хоронят писателей, актёров и учёных. С противоположной высоты на вас смотрит храм Баграта.
+    Название означает «зелёный цветок», и тихому холму над рекой оно идёт. Здесь рядом стоят храмы разных эпох; от самого старого, тысячелетнего, остались руины. Вокруг лежит кутаисский пантеон, где хоронят писателей, актёров и учёных. С противоположной высоты на вас смотрит храм Баграта.
   ka: |-
-    მდინარის წყნარ მხარეს აღმართულ ამ გორას სახელი ძალიან უხდება. აქ სხვადასხვა ეპოქის ტაძრები გვერდიგვერდ დგას, შუა საუკუნეების პატარა სამლოცველოდან დიდ გუმბათიან ეკლესიამდე, და ყველა მთავარანგელოზთა სახელობისაა. ირგვლივ ქუთაისის პანთეონია, სადაც მწერლები, მსახიობები და მეცნიერები განისვენებენ. მოპირდაპირე მაღლობიდან ბაგრატის ტაძარი შემოგცქერით.
+    მდინარის წყნარ მხარეს აღმართულ ამ გორას სახელი ძალიან უხდება. აქ სხვადასხვა ეპოქის ტაძრები გვერდიგვერდ დგას; უძველესი ათასი წლისაა და მისგან ნანგრევებიღა შემორჩა. ირგვლივ ქუთაისის პანთეონია, სადაც მწერლები, მსახიობები და მეცნიერები განისვენებენ. მოპირდაპირე მაღლობიდან ბაგრატის ტაძარი შემოგცქერით.

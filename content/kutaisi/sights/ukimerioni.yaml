@@ -19,19 +19,19 @@ photos:
     downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/2025-06-21_View_of_Kutaisi_from_the_Ukimerioni_Fortress.jpg?width=1600
 description:
   en: |-
-    These broken walls in the grass are far older than the cathedral beside them. The Byzantine historian Procopius knew a fortress of this name in the sixth century, and people had been living on the hill for well over a thousand years before he wrote. Among the foundations were a palace, a church and cellars. For a time, when Tbilisi was in the hands of Muslim emirs, this was the seat of the kings of all Georgia. A sixteen-year-old named David took the crown in Kutaisi in 1089, and earned the title of the Builder.
+    These broken walls in the grass are far older than the cathedral beside them. The Byzantine historian Procopius mentions a fortress of this name in the sixth century, though scholars disagree on whether he meant this one. People had lived on the hill long before he wrote. Among the foundations were a palace, a church and cellars. For a time, when Tbilisi was in the hands of Muslim emirs, this was the seat of the kings of all Georgia. A sixteen-year-old named David took the crown in Kutaisi in 1089, and earned the title of the Builder.
 
     So why is so little left? The answer is that the stronghold was too good. An Ottoman garrison held it for about a century and dominated the town from here. In 1770 King Solomon the First finally drove them out with the help of Russian cannon, and the defences were then demolished, so that no enemy could ever settle in again.
 
     Find a safe spot facing the valley. The river, the bridges and every road into town are in plain sight, and on a clear day the Lesser Caucasus closes the horizon. The sentries missed nothing.
   ru: |-
-    Эти обломки стен в траве намного старше соседнего собора. Византийский историк Прокопий знал крепость с таким именем в шестом веке, а люди жили на холме за тысячу с лишним лет до него. Здесь были дворец, церковь и погреба. Пока Тбилиси принадлежал эмирам, отсюда правили цари всей Грузии. В 1089 году в Кутаиси принял корону шестнадцатилетний Давид, которого потом назовут Строителем.
+    Эти обломки стен в траве намного старше соседнего собора. Крепость с таким именем упоминает в шестом веке византийский историк Прокопий, хотя учёные спорят, о ней ли речь. Люди жили на холме задолго до него. Здесь были дворец, церковь и погреба. Пока Тбилиси принадлежал эмирам, отсюда правили цари всей Грузии. В 1089 году в Кутаиси принял корону шестнадцатилетний Давид, которого потом назовут Строителем.
 
     Почему же осталось так мало? Крепость была слишком хороша. Около ста лет в ней сидел османский гарнизон и держал город в страхе. В 1770 году царь Соломон Первый выбил его с помощью русских пушек, после чего укрепления разрушили, чтобы враг больше не мог в них закрепиться.
 
     Найдите безопасное место с видом на долину. Река, мосты и все дороги в город как на ладони, а в ясный день горизонт замыкает Малый Кавказ. От часовых не ускользало ничего.
   ka: |-
-    ბალახში ჩაფლული ეს კედლები გვერდით მდგარ ტაძარზე ბევრად ძველია. ამ სახელის ციხეს ბიზანტიელი ისტორიკოსი პროკოპი მეექვსე საუკუნეში იხსენიებს, გორაზე კი ხალხი მასზე ათასზე მეტი წლით ადრეც ცხოვრობდა. აქ სასახლე, ეკლესია და მარნები იყო. სანამ თბილისი ამირებს ეჭირათ, ერთიანი საქართველოს მეფეები აქ ისხდნენ. 1089 წელს ქუთაისში თექვსმეტი წლის დავითი გამეფდა, რომელსაც შემდეგ აღმაშენებელი უწოდეს.
+    ბალახში ჩაფლული ეს კედლები გვერდით მდგარ ტაძარზე ბევრად ძველია. ამ სახელის ციხეს ბიზანტიელი ისტორიკოსი პროკოპი მეექვსე საუკუნეში იხსენიებს, თუმცა მეცნიერები დავობენ, სწორედ ამ ციხეს გულისხმობდა თუ არა. გორაზე ხალხი გაცილებით ადრეც ცხოვრობდა. აქ სასახლე, ეკლესია და მარნები იყო. სანამ თბილისი ამირებს ეჭირათ, ერთიანი საქართველოს მეფეები აქ ისხდნენ. 1089 წელს ქუთაისში თექვსმეტი წლის დავითი გამეფდა, რომელსაც შემდეგ აღმაშენებელი უწოდეს.
 
     მაშ, რატომ შემორჩა ასე ცოტა? ციხე მეტისმეტად კარგი იყო. დაახლოებით ასი წელი მასში ოსმალთა გარნიზონი იდგა და ქალაქს აქედან იმორჩილებდა. 1770 წელს სოლომონ პირველმა ისინი რუსული ზარბაზნების დახმარებით განდევნა, სიმაგრე კი დაანგრიეს, რომ მტერს აქ ფეხი ვეღარასოდეს მოეკიდებინა.
 
