@@ -7,6 +7,9 @@ import { getDayItems, type Trip } from '@/domain/trips/trip';
 import type { ControllerContext } from '../context';
 import { fetchMissingRoutes } from './legRoutes';
 
+/** After this, the legs that still lack a route are compared as straight lines. */
+export const ROUTE_CHECK_TIMEOUT_MS = 1500;
+
 function getItemIds(stops: Stop[]): string[] {
   return stops.map(({ item }) => item.id);
 }
@@ -26,7 +29,10 @@ export async function proposeShorterOrder(
   const proposedStops = findShortestOrder(stops);
   if (proposedStops.every((stop, index) => stop === stops[index])) return null;
 
-  await fetchMissingRoutes(context, [stops, proposedStops].flatMap(getLegEnds));
+  await new Promise<void>((resolve) => {
+    setTimeout(resolve, ROUTE_CHECK_TIMEOUT_MS);
+    void fetchMissingRoutes(context, [stops, proposedStops].flatMap(getLegEnds)).then(resolve);
+  });
   const { routesByLegKey } = tripLegs.getState();
   const current = sumLegs(createLegs(stops, routesByLegKey));
   const proposed = sumLegs(createLegs(proposedStops, routesByLegKey));

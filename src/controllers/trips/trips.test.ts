@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createApp } from '@/createApp';
 import { createCatalogue } from '@/domain/catalogue';
@@ -13,7 +13,7 @@ import { createErrorResponse, createJsonResponse } from '../../../dev/fakes/resp
 import storedLegs from './fixtures/tripLegs.v1.json';
 import storedTrips from './fixtures/trips.v1.json';
 import { fetchMissingRoutes } from './legRoutes';
-import { proposeShorterOrder } from './shorterOrder';
+import { proposeShorterOrder, ROUTE_CHECK_TIMEOUT_MS } from './shorterOrder';
 import { createTrip, deleteTrip, editTrip } from './tripCommands';
 
 const catalogue = createCatalogue(FIXED_RECORDS);
@@ -145,6 +145,18 @@ describe('a shorter order', () => {
     const { toIds } = await proposeShorterOrder(await launchApp(), trip, 0);
 
     expect(toIds).toEqual(['metekhi', 'abanotubani', 'narikala']);
+  });
+
+  it('is proposed on straight lines when the router hangs', async () => {
+    const app = await launchApp();
+    app.services.faults.routerMode = 'timeout';
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+
+    const proposal = proposeShorterOrder(app, trip, 0);
+    await vi.advanceTimersByTimeAsync(ROUTE_CHECK_TIMEOUT_MS);
+
+    expect((await proposal).toIds).toEqual(['metekhi', 'abanotubani', 'narikala']);
   });
 
   it('is dropped when its routes are longer than the current ones', async () => {

@@ -16,7 +16,7 @@ export interface LegEnds {
 
 export type Leg = LegEnds & Directions;
 
-export interface LegTotals {
+interface LegTotals {
   distanceM: number;
   durationMin: number;
   isApproximate: boolean;

@@ -13,7 +13,7 @@ export interface TripDetails extends DateRange {
   name: string;
 }
 
-export interface TripDetailsErrors {
+interface TripDetailsErrors {
   name?: 'nameRequired' | 'nameTooLong';
   endDate?: 'endBeforeStart' | 'tooManyDays';
 }
