@@ -37,9 +37,9 @@ function resolveBodyRange(response: Response, request: RangeRequest): [number, n
   const [startByte, endByte] =
     status === 206 ? [request.startByte, request.endByte] : [0, request.fileSizeBytes];
   // A captive portal answers with its own page, which must not replace the bytes received so far.
-  const isPage = headers.get('Content-Type')?.startsWith('text/html');
+  const isHtmlResponse = headers.get('Content-Type')?.startsWith('text/html');
   const contentLength = headers.has('Content-Encoding') ? null : headers.get('Content-Length');
-  if (isPage || (contentLength !== null && Number(contentLength) !== endByte - startByte)) {
+  if (isHtmlResponse || (contentLength !== null && Number(contentLength) !== endByte - startByte)) {
     throw new ApiError(
       { kind: 'invalidResponse' },
       `media response with Content-Length ${contentLength} is not bytes ${startByte}-${endByte - 1}`,

@@ -20,7 +20,7 @@ export function createLocationController({
 }: ControllerContext): LocationController {
   let retainCount = 0;
   let trackingNotification: TrackingNotification | null = null;
-  /** `unknown` at launch, when an earlier launch's task may still be running. */
+  /** `unknown` when the system may have kept or stopped the task without the app's knowledge. */
   let trackingState: 'unknown' | 'on' | 'off' = 'unknown';
   let stopWatching: (() => void) | null = null;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
@@ -80,7 +80,11 @@ export function createLocationController({
   }
 
   location.subscribe(storeNewestFix);
-  lifecycle.subscribe(scheduleUpdate);
+  lifecycle.subscribe((isForeground) => {
+    // Android stops the location service when the app is swiped away, even if audio keeps it alive.
+    if (isForeground && trackingState === 'on') trackingState = 'unknown';
+    scheduleUpdate();
+  });
 
   return {
     async requestAccess() {

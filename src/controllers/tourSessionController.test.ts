@@ -221,3 +221,14 @@ describe('location sampling', () => {
     },
   );
 });
+
+it('restarts a location service that the system stopped in the background', async () => {
+  const app = await startTour();
+  app.services.lifecycle.setForeground(false);
+  await app.services.location.stopTracking();
+
+  app.services.lifecycle.setForeground(true);
+  await advanceTime();
+
+  expect(app.services.location.trackingNotification).not.toBeNull();
+});

@@ -95,7 +95,7 @@ export function createTourSessionController(
     }
   }
 
-  function end(): void {
+  function endSession(): void {
     stores.tourSession.setState({ session: null });
     playback.stop();
     services.audio.deactivateSession();
@@ -113,7 +113,7 @@ export function createTourSessionController(
   });
 
   return {
-    end,
+    end: endSession,
 
     start(tour) {
       if (!isTourOwned(tour, stores.entitlements.getState().byProductId)) return;

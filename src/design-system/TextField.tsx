@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
@@ -10,21 +9,13 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
   value: string;
   error?: string;
-  /** Inside a `Sheet`, the sheet must know about the input to stay above the keyboard. */
-  isInSheet?: boolean;
 }
 
-export function TextField({
-  label,
-  error,
-  isInSheet,
-  ...inputProps
-}: TextFieldProps): ReactElement {
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
   return (
     <View className="gap-1.5">
       <AppText variant="caption">{label}</AppText>
-      <Input
+      <TextInput
         aria-label={label}
         keyboardAppearance="dark"
         placeholderTextColor={colors.muted}

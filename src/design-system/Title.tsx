@@ -6,20 +6,21 @@ import { typeScale } from './tokens';
 
 const [MAX_FONT_SIZE, MAX_LINE_HEIGHT] = typeScale.title;
 const MIN_FONT_SIZE = 18;
-const MAX_LINE_COUNT = 2;
+const MIN_ONE_LINE_FONT_SIZE = 22;
+/** Two wrapped lines hold less than twice the text of one. */
+const TWO_LINE_CAPACITY = 1.8;
 /** Letter widths as fractions of the font size: in a word of wide Georgian letters, and on average. */
 const WIDE_LETTER_EM = 0.78;
-const AVERAGE_LETTER_EM = 0.66;
+const AVERAGE_LETTER_EM = 0.6;
 
-/** Returns the largest size at which no word of `text` breaks and it takes about two lines. */
+/** Returns the largest size at which no word of `text` breaks, on one line if legible, else on two. */
 function fitFontSize(text: string, width: number): number {
   const longestWordLength = Math.max(...text.split(/\s+/).map((word) => word.length));
-  const lineWidthEm = Math.max(
-    longestWordLength * WIDE_LETTER_EM,
-    (text.length / MAX_LINE_COUNT) * AVERAGE_LETTER_EM,
-  );
-  const fontSize = Math.floor(width / lineWidthEm);
-  return Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, fontSize));
+  const unbrokenWordSize = width / (longestWordLength * WIDE_LETTER_EM);
+  const oneLineSize = width / (text.length * AVERAGE_LETTER_EM);
+  const lineSize =
+    oneLineSize >= MIN_ONE_LINE_FONT_SIZE ? oneLineSize : oneLineSize * TWO_LINE_CAPACITY;
+  return Math.floor(Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, unbrokenWordSize, lineSize)));
 }
 
 /** A screen's title. It shrinks where a long Georgian or Russian word would not fit. */

@@ -7,6 +7,8 @@ import { Banner } from './Banner';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 8000;
+/** Clears the tab bar and a screen's main action. */
+const FOOTER_CLEARANCE_PT = 92;
 
 interface ToastOptions {
   tone?: 'info' | 'error';
@@ -45,5 +47,12 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 }
 
 export function ToastHost(): ReactElement {
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 8} />;
+  return (
+    <Toast
+      type="message"
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE_PT}
+    />
+  );
 }

@@ -45,7 +45,7 @@ export interface PackStatus {
   waitReason: WaitReason | null;
 }
 
-export interface PackFacts {
+export interface PackStatusInput {
   summary: PackSummary | undefined;
   installed: InstalledPack | undefined;
   transfer: PackTransfer | undefined;
@@ -63,8 +63,8 @@ export function getWaitReason(
   return connectionType === 'cellular' ? 'cellular' : 'unknownNetwork';
 }
 
-export function getPackStatus(facts: PackFacts): PackStatus {
-  const { summary, installed, transfer, activeBytesDone, policy } = facts;
+export function getPackStatus(input: PackStatusInput): PackStatus {
+  const { summary, installed, transfer, activeBytesDone, policy } = input;
   const status: PackStatus = {
     state: 'none',
     isInstalled: installed !== undefined,

@@ -42,10 +42,10 @@ it('has no upper-case Georgian letter', () => {
 });
 
 it.each([
-  ['en', 42, '42 m'],
-  ['en', 996, '1 km'],
-  ['ru', 2740, '2,7 км'],
-  ['ka', 21_400, '21 კმ'],
+  ['en', 42, '42\u00A0m'],
+  ['en', 996, '1\u00A0km'],
+  ['ru', 2740, '2,7\u00A0км'],
+  ['ka', 21_400, '21\u00A0კმ'],
 ])('formats a distance in "%s": %i m', (lang, distanceM, expectedText) => {
   expect(translators[lang].formatDistance(distanceM)).toBe(expectedText);
 });

@@ -1,9 +1,13 @@
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { StorageService } from '@/services/storage';
 
 import type { StorageIssue, StorageIssueStore } from './storageIssueStore';
+import {
+  parseVersionedValue,
+  serializeVersionedValue,
+  type VersionedFormat,
+} from './versionedValue';
 
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Writes any unsaved change. Resolves to whether the current state is in storage. */
@@ -15,15 +19,10 @@ export interface Persistence {
   issues: StorageIssueStore;
 }
 
-interface StoreFormat<State> {
+interface StoreFormat<State> extends VersionedFormat<State> {
   key: string;
-  /** When this rises, `schema` must also read every earlier version's fixture. */
-  version: number;
-  schema: z.ZodType<State>;
   initialState: State;
 }
-
-const envelopeSchema = z.object({ version: z.int(), state: z.unknown() });
 
 /** Copies `value` to the first free backup key, so that no earlier backup is overwritten. */
 async function backUpValue(storage: StorageService, key: string, value: string): Promise<void> {
@@ -35,21 +34,6 @@ async function backUpValue(storage: StorageService, key: string, value: string):
   }
 }
 
-function parseValue<State>(
-  value: string,
-  format: StoreFormat<State>,
-): { state: State; issue?: StorageIssue } {
-  try {
-    const envelope = envelopeSchema.parse(JSON.parse(value));
-    if (envelope.version > format.version) {
-      return { state: format.initialState, issue: 'newerVersion' };
-    }
-    return { state: format.schema.parse(envelope.state) };
-  } catch {
-    return { state: format.initialState, issue: 'corrupt' };
-  }
-}
-
 async function loadState<State>(
   storage: StorageService,
   format: StoreFormat<State>,
@@ -57,9 +41,10 @@ async function loadState<State>(
   try {
     const value = await storage.getItem(format.key);
     if (value === null) return { state: format.initialState };
-    const result = parseValue(value, format);
-    if (result.issue === 'corrupt') await backUpValue(storage, format.key, value);
-    return result;
+    const result = parseVersionedValue(format, value);
+    if (result.status === 'loaded') return { state: result.state };
+    if (result.status === 'corrupt') await backUpValue(storage, format.key, value);
+    return { state: format.initialState, issue: result.status };
   } catch {
     return { state: format.initialState, issue: 'readFailed' };
   }
@@ -70,7 +55,7 @@ export async function openPersistedStore<State>(
   { storage, issues }: Persistence,
   format: StoreFormat<State>,
 ): Promise<PersistedStore<State>> {
-  const { key, version } = format;
+  const { key } = format;
   const { state, issue } = await loadState(storage, format);
   if (issue) issues.setState({ [key]: issue });
   const isReadOnly = issue === 'newerVersion' || issue === 'readFailed';
@@ -84,7 +69,7 @@ export async function openPersistedStore<State>(
     if (latestState === savedState) return true;
     if (isReadOnly) return false;
     try {
-      await storage.setItem(key, JSON.stringify({ version, state: latestState }));
+      await storage.setItem(key, serializeVersionedValue(format, latestState));
     } catch {
       issues.setState({ [key]: 'writeFailed' });
       return false;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon, Row, Toggle } from '@/design-system';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useStorageUsage } from '@/hooks/usePackStorageUsage';
+import { useStorageUsage } from '@/hooks/useStorageUsage';
 import { useTranslator } from '@/hooks/useTranslator';
 import { joinParts } from '@/i18n/formatters';
 

@@ -13,8 +13,8 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { BackButton } from './BackButton';
 import { SCREEN_CONTENT_STYLE } from './ScreenScrollView';
 
-const TITLE_OVERLAP = 60;
-const BAR_HEIGHT = 64;
+const TITLE_OVERLAP_PT = 60;
+const BAR_HEIGHT_PT = 64;
 
 interface HeroScrollViewProps {
   images: CatalogueImage[];
@@ -35,13 +35,13 @@ export function HeroScrollView({ images, title, ...props }: HeroScrollViewProps)
   const [imageIndex, setImageIndex] = useState(0);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const heroHeight = Math.min(window.width * 0.9, window.height * 0.42);
-  const titleOffset = heroHeight - TITLE_OVERLAP - BAR_HEIGHT - insets.top;
+  const titleOffset = heroHeight - TITLE_OVERLAP_PT - BAR_HEIGHT_PT - insets.top;
   return (
     <>
       <View
         pointerEvents="box-none"
         className={`absolute inset-x-0 top-0 z-10 flex-row items-center justify-between gap-3 px-3 ${isTitleHidden ? 'bg-background' : ''}`}
-        style={{ paddingTop: insets.top, minHeight: insets.top + BAR_HEIGHT }}
+        style={{ paddingTop: insets.top, minHeight: insets.top + BAR_HEIGHT_PT }}
       >
         <BackButton isOverlay />
         {isTitleHidden && (
@@ -62,7 +62,7 @@ export function HeroScrollView({ images, title, ...props }: HeroScrollViewProps)
           index={imageIndex}
           onIndexChange={setImageIndex}
         />
-        <View style={[SCREEN_CONTENT_STYLE, { marginTop: -TITLE_OVERLAP }]}>
+        <View style={[SCREEN_CONTENT_STYLE, { marginTop: -TITLE_OVERLAP_PT }]}>
           <Title text={localize(title)} suffix={<FallbackMark text={title} />} />
           <AppText variant="caption" color="body" className="pb-4 pt-1">
             {props.subtitle}

@@ -11,7 +11,6 @@ import { Chip } from '@/design-system';
 import { filterByDestination } from '@/domain/catalogue';
 import { findCentralCoordinates, findNearbyDestination } from '@/domain/destinations';
 import { useCatalogue } from '@/hooks/useCatalogue';
-import { usePositionSampling } from '@/hooks/usePositionSampling';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { DestinationMap, type DestinationMapHandle } from './DestinationMap';
@@ -35,9 +34,8 @@ export function BrowseMap({ destination }: { destination: Destination }): ReactE
     () => [...filterByDestination(sights, destination.id).map(createSightPin), ...placePins],
     [sights, destination.id, placePins],
   );
-  usePositionSampling();
 
-  function recentre(position: Coordinate): void {
+  function recentreMap(position: Coordinate): void {
     const nearbyDestination = findNearbyDestination(destinations.values(), position);
     if (nearbyDestination && nearbyDestination.id !== destination.id) {
       router.setParams({ destinationId: nearbyDestination.id });
@@ -69,7 +67,7 @@ export function BrowseMap({ destination }: { destination: Destination }): ReactE
             />
           </View>
         }
-        buttons={<RecentreButton onRecentre={recentre} />}
+        buttons={<RecentreButton onRecentre={recentreMap} />}
         bottomInset={0}
       />
       {isChoosingDestination && (

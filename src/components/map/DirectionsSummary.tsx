@@ -18,7 +18,7 @@ interface DirectionsSummaryProps {
   directions: Directions | null;
 }
 
-function RouteFigures({ directions }: { directions: Directions }): ReactElement {
+function RouteMetrics({ directions }: { directions: Directions }): ReactElement {
   const { t, formatDistance, formatDuration } = useTranslator();
   return (
     <>
@@ -47,7 +47,7 @@ export function DirectionsSummary({ target, directions }: DirectionsSummaryProps
           {renderText(target.name)}
         </AppText>
         {directions ? (
-          <RouteFigures directions={directions} />
+          <RouteMetrics directions={directions} />
         ) : (
           <AppText variant="caption">
             {t(isLocating ? 'map.findingPosition' : 'map.needsPosition')}

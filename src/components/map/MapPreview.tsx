@@ -8,8 +8,8 @@ import { useTranslator } from '@/hooks/useTranslator';
 
 import { DestinationMap } from './DestinationMap';
 
-const DEFAULT_HEIGHT = 150;
-const PADDING = { top: 20, bottom: 20, horizontal: 24 };
+const DEFAULT_HEIGHT_PT = 168;
+const PADDING = { top: 36, bottom: 40, horizontal: 28 };
 
 interface MapPreviewProps {
   destination: Destination;
@@ -25,7 +25,7 @@ interface MapPreviewProps {
 export function MapPreview({
   destination,
   coordinates,
-  height = DEFAULT_HEIGHT,
+  height = DEFAULT_HEIGHT_PT,
   onPress,
   children,
 }: MapPreviewProps): ReactElement {

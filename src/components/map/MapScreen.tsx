@@ -1,13 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { findNearbyDestination } from '@/domain/destinations';
-import { useApp } from '@/hooks/useApp';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useCoarsePosition } from '@/hooks/useCoarsePosition';
 
 import { BrowseMap } from './BrowseMap';
 import { DirectionsMap } from './DirectionsMap';
 import { createPlacePin, createSightPin } from './pins';
+
+const DESTINATION_CHANGE_DISTANCE_M = 5000;
 
 interface MapScreenProps {
   /** Without any id, the map shows the nearest destination, or else the last one opened. */
@@ -19,13 +22,9 @@ interface MapScreenProps {
 }
 
 export function MapScreen({ destinationId, sightId, placeId }: MapScreenProps): ReactElement {
-  const { stores } = useApp();
   const { destinations, sights, places } = useCatalogue();
-  const [defaultDestinationId] = useState(() => {
-    const { fix } = stores.location.getState();
-    const nearbyDestination = fix && findNearbyDestination(destinations.values(), fix);
-    return nearbyDestination?.id ?? stores.settings.getState().lastDestinationId;
-  });
+  const lastDestinationId = useAppStore('settings', (settings) => settings.lastDestinationId);
+  const position = useCoarsePosition(DESTINATION_CHANGE_DISTANCE_M);
 
   if (sightId ?? placeId) {
     const sight = sights.get(sightId ?? '');
@@ -37,9 +36,10 @@ export function MapScreen({ destinationId, sightId, placeId }: MapScreenProps): 
   }
 
   const [firstDestination] = destinations.values();
+  const nearbyDestination = position && findNearbyDestination(destinations.values(), position);
   const destination = destinationId
     ? destinations.get(destinationId)
-    : (destinations.get(defaultDestinationId ?? '') ?? firstDestination);
+    : (nearbyDestination ?? destinations.get(lastDestinationId ?? '') ?? firstDestination);
   if (!destination) return <NotFoundScreen />;
   return <BrowseMap key={destination.id} destination={destination} />;
 }

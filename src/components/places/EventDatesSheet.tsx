@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { TripDateField } from '@/components/trips/TripDateField';
+import { DateField } from '@/components/common/DateField';
 import { Button, Chip, Sheet } from '@/design-system';
 import { createDateRange, type DateRange, setRangeBound } from '@/domain/events';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -41,7 +41,7 @@ export function EventDatesSheet(props: EventDatesSheetProps): ReactElement {
         ))}
       </View>
       {BOUNDS.map(({ bound, labelKey }) => (
-        <TripDateField
+        <DateField
           key={bound}
           label={t(labelKey)}
           value={range[bound]}

@@ -8,6 +8,7 @@ import { IconButton, Row } from '@/design-system';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLoadedSight } from '@/hooks/useLoadedSight';
+import { useOpenTourPlayer } from '@/hooks/useOpenTourPlayer';
 import { useRunningTour } from '@/hooks/useRunningTour';
 import { useTranslator } from '@/hooks/useTranslator';
 
@@ -30,6 +31,8 @@ export function MiniPlayer({ hiddenSightId, isAboveTabBar }: MiniPlayerProps): R
   const status = useAppStore('player', (state) => state.status);
   const caption = useTrackCaption();
   const runningTour = useRunningTour();
+  const openTourPlayer = useOpenTourPlayer();
+  const hasQueue = useAppStore('player', (state) => state.queuedSightIds.length > 0);
   if (!sight || sight.id === hiddenSightId) return null;
   const isTourStop = runningTour?.stopIds.includes(sight.id);
   return (
@@ -40,15 +43,15 @@ export function MiniPlayer({ hiddenSightId, isAboveTabBar }: MiniPlayerProps): R
         leading={<Thumbnail images={sight.images} size="small" />}
         title={renderText(sight.name)}
         caption={caption}
-        onPress={() => router.navigate(isTourStop ? '/player' : `/sights/${sight.id}`)}
+        onPress={() => (isTourStop ? openTourPlayer() : router.navigate(`/sights/${sight.id}`))}
         actions={
           <>
             {status === 'paused' ? (
               <IconButton
-                icon="x"
+                icon={hasQueue ? 'skip-forward' : 'x'}
                 variant="plain"
-                label={t('player.stop')}
-                onPress={playback.stop}
+                label={t(hasQueue ? 'session.skip' : 'player.stop')}
+                onPress={playback.skip}
               />
             ) : (
               <SeekButton direction="back" />

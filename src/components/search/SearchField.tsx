@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
@@ -12,18 +11,15 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (query: string) => void;
   autoFocus?: boolean;
-  /** Inside a `Sheet`, the sheet must know about the input to stay above the keyboard. */
-  isInSheet?: boolean;
 }
 
-export function SearchField({ isInSheet, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField(inputProps: SearchFieldProps): ReactElement {
   const { t } = useTranslator();
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
   const label = t('common.search');
   return (
     <View className="min-h-12 flex-row items-center gap-2 rounded-card bg-control pl-4 pr-1">
       <Icon name="search" color="muted" />
-      <Input
+      <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -5,13 +5,13 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Sight, Tour } from '@ambavi/contract';
 
 import { useCatalogueText } from '@/components/common/CatalogueText';
+import { describeMissingAudio } from '@/components/common/describeMissingAudio';
 import { Thumbnail } from '@/components/common/Thumbnail';
 import { PlayButton } from '@/components/player/PlayButton';
 import { SeekButton } from '@/components/player/SeekButton';
 import { TrackProgress } from '@/components/player/TrackProgress';
 import { useTrackCaption } from '@/components/player/useTrackCaption';
 import { Icon, Row } from '@/design-system';
-import { getAudioAvailability } from '@/domain/access';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -63,10 +63,12 @@ function LoadedStop({ sight }: { sight: Sight }): ReactElement {
 
 function UpcomingStop({ sight }: { sight: Sight }): ReactElement {
   const { playback } = useApp().controllers;
-  const { t, lang } = useTranslator();
+  const translator = useTranslator();
+  const { t, lang } = translator;
   const isAutoPlayOn = useAppStore('settings', (settings) => settings.autoPlay);
   const hasAccess = useAppStore('location', ({ access }) => access === 'granted');
-  if (!sight.audio[lang]) return <StopCard sight={sight} caption={t('sight.textOnly')} />;
+  if (!sight.audio[lang])
+    return <StopCard sight={sight} caption={describeMissingAudio(sight, translator)} />;
   return (
     <StopCard
       sight={sight}
@@ -80,15 +82,18 @@ function UpcomingStop({ sight }: { sight: Sight }): ReactElement {
 
 /** The stop that is playing, or was just reached without audio, or else comes next. */
 export function CurrentStop({ tour }: { tour: Tour }): ReactElement | null {
-  const { t, lang } = useTranslator();
+  const translator = useTranslator();
+  const { t, lang } = translator;
   const loadedSight = useLoadedSight();
   const nextStop = useNextStop(tour);
   const lastReachedId = useReachedStopIds().at(-1);
   const lastReachedStop = useCatalogue().sights.get(lastReachedId ?? '');
   if (loadedSight) return <LoadedStop sight={loadedSight} />;
-  const availability = lastReachedStop && getAudioAvailability(lastReachedStop, lang, 'full');
-  if (lastReachedStop && availability && availability !== 'available') {
-    const caption = joinParts(t('session.reached'), t(`sight.${availability}`));
+  if (lastReachedStop && !lastReachedStop.audio[lang]) {
+    const caption = joinParts(
+      t('session.reached'),
+      describeMissingAudio(lastReachedStop, translator),
+    );
     return <StopCard sight={lastReachedStop} caption={caption} />;
   }
   return nextStop ? <UpcomingStop sight={nextStop} /> : null;

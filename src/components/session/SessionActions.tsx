@@ -4,16 +4,18 @@ import { View } from 'react-native';
 import { navigateBack } from '@/components/layout/BackButton';
 import { Button, ConfirmSheet } from '@/design-system';
 import { useApp } from '@/hooks/useApp';
+import { useCatalogue } from '@/hooks/useCatalogue';
 import { useLoadedSight } from '@/hooks/useLoadedSight';
 import { useReachedStopIds } from '@/hooks/useRunningTour';
 import { useTranslator } from '@/hooks/useTranslator';
 
 export function SessionActions({ isComplete }: { isComplete: boolean }): ReactElement {
   const { playback, tourSession } = useApp().controllers;
-  const { t } = useTranslator();
+  const { t, lang } = useTranslator();
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const lastReachedId = useReachedStopIds().at(-1);
-  const replayId = useLoadedSight()?.id ?? lastReachedId;
+  const lastReachedStop = useCatalogue().sights.get(lastReachedId ?? '');
+  const replayedSight = useLoadedSight() ?? lastReachedStop;
 
   function endTour(): void {
     navigateBack();
@@ -26,8 +28,8 @@ export function SessionActions({ isComplete }: { isComplete: boolean }): ReactEl
         icon="repeat"
         label={t('session.replay')}
         className="grow"
-        isDisabled={!replayId}
-        onPress={() => replayId && playback.play(replayId, 0)}
+        isDisabled={!replayedSight?.audio[lang]}
+        onPress={() => replayedSight && playback.play(replayedSight.id, 0)}
       />
       <Button
         icon="skip-forward"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Tour } from '@ambavi/contract';
 
 import { useCatalogueText } from '@/components/common/CatalogueText';
+import { describeMissingAudio } from '@/components/common/describeMissingAudio';
 import { Thumbnail } from '@/components/common/Thumbnail';
 import { Icon, IconButton, NumberBadge, Row } from '@/design-system';
 import { getTourStops } from '@/domain/catalogue';
@@ -21,7 +22,8 @@ import { useNextStop } from './useNextStop';
 
 export function SessionStopList({ tour }: { tour: Tour }): ReactElement {
   const { playback } = useApp().controllers;
-  const { t, lang, localize } = useTranslator();
+  const translator = useTranslator();
+  const { t, lang, localize } = translator;
   const renderText = useCatalogueText();
   const stops = getTourStops(useCatalogue(), tour);
   const loadedId = useLoadedSight()?.id;
@@ -60,7 +62,7 @@ export function SessionStopList({ tour }: { tour: Tour }): ReactElement {
             title={renderText(stop.name)}
             caption={joinParts(
               getStateLabel(stop.id),
-              track ? formatClock(track.durationSec) : t('sight.textOnly'),
+              track ? formatClock(track.durationSec) : describeMissingAudio(stop, translator),
             )}
             captionColor={isActive ? 'accent' : 'muted'}
             onPress={() => router.push(`/sights/${stop.id}`)}

@@ -145,7 +145,10 @@ it('shows the card of a reached stop that has no audio in the language', async (
 
   await moveTo(services, STOPS[1]);
 
-  expect(screen.getByText('Reached · Audio not available in this language')).toBeOnTheScreen();
+  const [card] = screen
+    .getAllByRole('button', { name: STOPS[1].name.en })
+    .filter((button) => button.props.testID !== 'map-marker');
+  expect(card).toHaveTextContent(/Reached · Audio not available in this language/);
   expect(services.audio.requests).toEqual([]);
 });
 
@@ -177,4 +180,42 @@ it('ends the tour after a confirmation', async () => {
   await pressButton('End tour');
 
   expect(app.stores.tourSession.getState().session).toBeNull();
+});
+
+describe('navigation', () => {
+  function getRootRouteNames(router) {
+    return router.getRouterState().routes[0].state.routes.map((route) => route.name);
+  }
+
+  it('returns to the open player from the mini player', async () => {
+    const { services, router } = await startTour();
+    await moveTo(services, STOPS[0]);
+    await pressButton(/^Next:/);
+
+    await pressButton(STOPS[0].name.en);
+
+    expect(getRootRouteNames(router)).toEqual(['(tabs)', 'tours/[id]', 'player']);
+  });
+
+  it('leads from the summary to the places, inside the existing tabs', async () => {
+    const { app, router } = await startTour();
+    await advanceTime(() => STOPS.forEach(app.controllers.tourSession.skip));
+
+    await pressButton('Eat and drink nearby');
+
+    expect(router.getPathnameWithParams()).toBe('/places?destinationId=tbilisi');
+    expect(getRootRouteNames(router)).toEqual(['(tabs)']);
+  });
+});
+
+it('keeps the queued stops when a paused story is dismissed from the mini player', async () => {
+  const { services } = await startTour();
+  await moveTo(services, STOPS[0]);
+  await pressButton('Pause');
+  await moveTo(services, STOPS[1]);
+  await pressButton('Hide the tour');
+
+  await pressButton('Skip');
+
+  expect(getStartedTitles(services)).toEqual([STOPS[0].name.en, STOPS[1].name.en]);
 });

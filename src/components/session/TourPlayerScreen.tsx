@@ -13,7 +13,7 @@ import { TourMap } from './TourMap';
 import { TourSheet } from './TourSheet';
 
 /** The collapsed sheet's height until it is measured. */
-const INITIAL_SHEET_HEIGHT = 180;
+const INITIAL_SHEET_HEIGHT_PT = 180;
 
 function NoTourScreen(): ReactElement {
   const { t } = useTranslator();
@@ -35,7 +35,7 @@ function NoTourScreen(): ReactElement {
 export function TourPlayerScreen(): ReactElement {
   const tour = useRunningTour();
   const destination = useCatalogue().destinations.get(tour?.destinationId ?? '');
-  const [sheetHeight, setSheetHeight] = useState(INITIAL_SHEET_HEIGHT);
+  const [sheetHeight, setSheetHeight] = useState(INITIAL_SHEET_HEIGHT_PT);
   if (!tour || !destination) return <NoTourScreen />;
   return (
     <View key={tour.id} className="flex-1 bg-background">

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, useRef, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { BackHandler, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tour } from '@ambavi/contract';
@@ -35,6 +36,16 @@ export function TourSheet({
   const nextStop = useNextStop(tour);
   const isComplete = !useLoadedSight() && !nextStop;
   const bottomPadding = Math.max(insets.bottom, 12);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (isExpanded) sheetRef.current?.snapToIndex(0);
+        return isExpanded;
+      });
+      return () => subscription.remove();
+    }, [isExpanded]),
+  );
 
   function toggleExpansion(): void {
     setIsExpanded(!isExpanded);

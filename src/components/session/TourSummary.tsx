@@ -24,7 +24,7 @@ export function TourSummary({ tour }: { tour: Tour }): ReactElement {
   }
 
   function showPlaces(): void {
-    router.replace(`/places?destinationId=${tour.destinationId}`);
+    router.dismissTo(`/places?destinationId=${tour.destinationId}`);
     tourSession.end();
   }
 

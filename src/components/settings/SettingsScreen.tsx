@@ -10,7 +10,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { AppText, Chip, colors, Icon, Row, SectionTitle } from '@/design-system';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import { useApp } from '@/hooks/useApp';
-import { useStorageUsage } from '@/hooks/usePackStorageUsage';
+import { useStorageUsage } from '@/hooks/useStorageUsage';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { useTranslator } from '@/hooks/useTranslator';
 

@@ -25,7 +25,7 @@ import { SightAudio } from './SightAudio';
 
 const DISTANCE_STEP_M = 20;
 
-function SightFacts({ sight }: { sight: Sight }): ReactElement {
+function SightCaption({ sight }: { sight: Sight }): ReactElement {
   const { t, formatDistance } = useTranslator();
   const position = useCoarsePosition(DISTANCE_STEP_M);
   const stopNumber = (useRunningTour()?.stopIds.indexOf(sight.id) ?? -1) + 1;
@@ -75,7 +75,7 @@ function SightDetails({ sight }: { sight: Sight }): ReactElement {
         subtitle={
           <>
             <GeorgianName name={sight.name} />
-            <SightFacts sight={sight} />
+            <SightCaption sight={sight} />
           </>
         }
       >

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import type { Tour } from '@ambavi/contract';
 
 import { Button, ConfirmSheet } from '@/design-system';
 import { useApp } from '@/hooks/useApp';
+import { useOpenTourPlayer } from '@/hooks/useOpenTourPlayer';
 import { useRunningTour } from '@/hooks/useRunningTour';
 import { useTranslator } from '@/hooks/useTranslator';
 
@@ -12,16 +12,17 @@ export function StartTourButton({ tour }: { tour: Tour }): ReactElement {
   const { tourSession } = useApp().controllers;
   const { t, localize } = useTranslator();
   const runningTour = useRunningTour();
+  const openTourPlayer = useOpenTourPlayer();
   const [isConfirming, setIsConfirming] = useState(false);
   const isThisTourRunning = runningTour?.id === tour.id;
 
   function startTour(): void {
     tourSession.start(tour);
-    router.navigate('/player');
+    openTourPlayer();
   }
 
   function handlePress(): void {
-    if (isThisTourRunning) router.navigate('/player');
+    if (isThisTourRunning) openTourPlayer();
     else if (runningTour) setIsConfirming(true);
     else startTour();
   }

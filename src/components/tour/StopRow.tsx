@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Sight } from '@ambavi/contract';
 
 import { useCatalogueText } from '@/components/common/CatalogueText';
+import { describeMissingAudio } from '@/components/common/describeMissingAudio';
 import { Thumbnail } from '@/components/common/Thumbnail';
 import { Icon, NumberBadge, Row } from '@/design-system';
 import { useSightAccess } from '@/hooks/useAccess';
@@ -11,13 +12,14 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { formatClock, joinParts } from '@/i18n/formatters';
 
 export function StopRow({ sight, number }: { sight: Sight; number: number }): ReactElement {
-  const { t, lang } = useTranslator();
+  const translator = useTranslator();
+  const { t, lang } = translator;
   const renderText = useCatalogueText();
   const access = useSightAccess(sight.id);
   const track = sight.audio[lang];
   const audioCaption = track
     ? t('tour.audioLength', { duration: formatClock(track.durationSec) })
-    : t('sight.textOnly');
+    : describeMissingAudio(sight, translator);
   return (
     <Row
       leading={

@@ -9,7 +9,7 @@ import { RouteLine } from '@/components/map/RouteLine';
 import { getTourStops } from '@/domain/catalogue';
 import { useCatalogue } from '@/hooks/useCatalogue';
 
-const HEIGHT = 320;
+const HEIGHT_PT = 320;
 
 export function TourMapPreview({ tour }: { tour: Tour }): ReactElement | null {
   const catalogue = useCatalogue();
@@ -18,7 +18,7 @@ export function TourMapPreview({ tour }: { tour: Tour }): ReactElement | null {
   const path = decodePolyline(tour.polyline);
   const stops = getTourStops(catalogue, tour);
   return (
-    <MapPreview destination={destination} coordinates={[...path, ...stops]} height={HEIGHT}>
+    <MapPreview destination={destination} coordinates={[...path, ...stops]} height={HEIGHT_PT}>
       <RouteLine path={path} />
       {stops.map((stop, index) => (
         <PinMarker key={stop.id} pin={{ ...createStopPin(stop, index), onPress: undefined }} />

@@ -9,7 +9,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { joinParts } from '@/i18n/formatters';
 
 import { FormScreen } from './FormScreen';
-import { TripDateField } from './TripDateField';
+import { DateField } from '@/components/common/DateField';
 
 /** What a date range would do to the trip's stops. An `error` blocks saving. */
 export interface RangeEffect {
@@ -70,14 +70,14 @@ export function TripForm({ initialDetails, ...props }: TripFormProps): ReactElem
         enterKeyHint="done"
         onChangeText={handleNameChange}
       />
-      <TripDateField
+      <DateField
         label={t('trips.startDate')}
         value={range.startDate}
         isOpen={openField === 'startDate'}
         onOpenChange={(isOpen) => setOpenField(isOpen ? 'startDate' : null)}
         onChange={(startDate) => setRange(changeStartDate(range, startDate))}
       />
-      <TripDateField
+      <DateField
         label={t('trips.endDate')}
         value={range.endDate}
         error={effect.error}

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { lenientCatalogueSchema } from '@/api/lenientCatalogueSchema';
 import type { FileService } from '@/services/files';
 import type { StorageIssueStore } from '@/store/storageIssueStore';
-import { readVersionedFile, serializeVersionedFile } from '@/store/versionedFile';
+import { readVersionedFile } from '@/store/versionedFile';
+import { serializeVersionedValue } from '@/store/versionedValue';
 
 const CURRENT_PATH = 'catalogue/current.json';
 const PREVIOUS_PATH = 'catalogue/previous.json';
@@ -40,7 +41,7 @@ export async function openCatalogueCache(
   let savedSnapshot = isCurrentFileValid ? initialSnapshot : null;
 
   async function writeSnapshot(snapshot: CatalogueSnapshot): Promise<void> {
-    await files.write(TEMPORARY_PATH, serializeVersionedFile(FORMAT, snapshot));
+    await files.write(TEMPORARY_PATH, serializeVersionedValue(FORMAT, snapshot));
     if (isCurrentFileValid) await files.move(CURRENT_PATH, PREVIOUS_PATH);
     isCurrentFileValid = false;
     await files.move(TEMPORARY_PATH, CURRENT_PATH);

@@ -10,7 +10,8 @@ import {
 import { lenientCatalogueSchema } from '@/api/lenientCatalogueSchema';
 import { getPackKey, type InstalledPack, packRefSchema } from '@/domain/packs';
 import type { FileService } from '@/services/files';
-import { type FileFormat, readVersionedFile, serializeVersionedFile } from '@/store/versionedFile';
+import { readVersionedFile } from '@/store/versionedFile';
+import { type VersionedFormat, serializeVersionedValue } from '@/store/versionedValue';
 
 import { getMediaPath, getPackPath, PACKS_DIRECTORY, PARTIAL_DIRECTORY } from './packPaths';
 
@@ -20,7 +21,7 @@ const lenientRecordsSchema = packRecordsSchema.extend({
   sights: lenientCatalogueSchema.shape.sights,
 });
 
-const FORMAT: FileFormat<InstalledPack> = {
+const FORMAT: VersionedFormat<InstalledPack> = {
   version: 1,
   schema: z.object({
     ref: packRefSchema,
@@ -62,7 +63,7 @@ export async function readInstalledPacks(files: FileService): Promise<InstalledP
 }
 
 export async function writeInstalledPack(files: FileService, pack: InstalledPack): Promise<void> {
-  await files.write(TEMPORARY_PATH, serializeVersionedFile(FORMAT, pack));
+  await files.write(TEMPORARY_PATH, serializeVersionedValue(FORMAT, pack));
   await files.move(TEMPORARY_PATH, getPackPath(pack));
 }
 

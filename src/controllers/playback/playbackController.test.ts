@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { advanceTime, launchApp, restartApp } from '@/testing/launchApp';
 import { buyAndDownloadTour, buyTour, STOPS } from '@/testing/tourFixtures';
@@ -89,4 +89,16 @@ it('does not substitute the downloaded language for the chosen one', async () =>
 
   expect(app.services.audio.requests).toEqual([]);
   expect(app.stores.player.getState().failure.cause).toBe('notDownloaded');
+});
+
+it('gives up on a hanging stream when the next stop arrives, although no timer has fired', async () => {
+  const app = await launchApp();
+  await buyTour(app);
+  app.services.faults.serverMode = 'hang';
+  await playSight(app, STOPS[0].id);
+
+  vi.setSystemTime(Date.now() + 60_000);
+  app.controllers.playback.enqueue(STOPS[1].id);
+
+  expect(app.stores.player.getState().track.sightId).toBe(STOPS[1].id);
 });

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from '@/api/apiClient';
 import type { AudioEvent } from '@/services/audio';
 import type { PlayerState } from '@/store/playerStore';
 import { PLAYBACK_RATES } from '@/store/settingsStore';
@@ -35,8 +36,14 @@ export interface PlaybackController {
 interface Attempt {
   track: PlayableTrack;
   startPositionS: number;
+  createdAtMs: number;
   isSentToPlayer: boolean;
   hasStarted: boolean;
+}
+
+/** Android stops timers in the background, so a request's own timeout may never fire. */
+function hasTimedOut(attempt: Attempt): boolean {
+  return !attempt.isSentToPlayer && Date.now() - attempt.createdAtMs > REQUEST_TIMEOUT_MS;
 }
 
 export function createPlaybackController(
@@ -86,6 +93,7 @@ export function createPlaybackController(
     const newAttempt = {
       track,
       startPositionS: positionS,
+      createdAtMs: Date.now(),
       isSentToPlayer: false,
       hasStarted: false,
     };
@@ -155,13 +163,13 @@ export function createPlaybackController(
     }
   }
 
-  function pause(): void {
+  function pauseTrack(): void {
     player.setState({ status: 'paused' });
     if (attempt?.hasStarted) audio.pause();
     else endAttempt();
   }
 
-  function resume(): void {
+  function resumeTrack(): void {
     const { track: loadedTrack, positionS } = player.getState();
     if (attempt) return audio.resume();
     const track = loadedTrack && findPlayableTrack(context, loadedTrack.sightId, loadedTrack.lang);
@@ -169,7 +177,7 @@ export function createPlaybackController(
     else startNextTrack();
   }
 
-  function skip(): void {
+  function skipTrack(): void {
     savePosition();
     startNextTrack();
   }
@@ -177,7 +185,7 @@ export function createPlaybackController(
   audio.subscribe(handleAudioEvent);
 
   return {
-    skip,
+    skip: skipTrack,
 
     play(sightId, positionS) {
       const track = findTrack(sightId);
@@ -189,6 +197,7 @@ export function createPlaybackController(
     enqueue(sightId) {
       player.setState(({ queuedSightIds }) => ({ queuedSightIds: [...queuedSightIds, sightId] }));
       if (!player.getState().track) startNextTrack();
+      else if (attempt && hasTimedOut(attempt)) failAttempt(attempt, 'playbackError');
     },
 
     restore(sightIds) {
@@ -199,8 +208,8 @@ export function createPlaybackController(
     },
 
     togglePause() {
-      if (player.getState().status === 'paused') resume();
-      else pause();
+      if (player.getState().status === 'paused') resumeTrack();
+      else pauseTrack();
     },
 
     seekTo(requestedPositionS) {
@@ -219,7 +228,7 @@ export function createPlaybackController(
 
     stop() {
       player.setState({ queuedSightIds: [] });
-      skip();
+      skipTrack();
     },
   };
 }

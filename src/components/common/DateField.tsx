@@ -5,7 +5,7 @@ import { AppText, Icon } from '@/design-system';
 import { useApp } from '@/hooks/useApp';
 import { useTranslator } from '@/hooks/useTranslator';
 
-interface TripDateFieldProps {
+interface DateFieldProps {
   label: string;
   /** `YYYY-MM-DD`. */
   value: string;
@@ -15,7 +15,7 @@ interface TripDateFieldProps {
   onChange: (value: string) => void;
 }
 
-export function TripDateField(props: TripDateFieldProps): ReactElement {
+export function DateField(props: DateFieldProps): ReactElement {
   const { label, value, error, isOpen, onOpenChange } = props;
   const { DatePicker } = useApp().services;
   const { t, lang, formatDate } = useTranslator();
