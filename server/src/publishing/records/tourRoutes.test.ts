@@ -57,3 +57,15 @@ it('prefers the waypoints to a long detour', async () => {
 
   expect(path).toContainEqual(waypoint);
 });
+
+it('prefers the waypoints to a route that ends far from its stops', async () => {
+  const street = [
+    { lat: 41.691, lng: 44.803 },
+    { lat: 41.692, lng: 44.803 },
+  ];
+  const route = { polyline: encodePolyline(street), distanceM: 111, durationS: 99 };
+
+  const { path } = await buildRoute({ findRoute: async () => ({ status: 'found', route }) });
+
+  expect(path).not.toContainEqual(street[0]);
+});

@@ -21,6 +21,8 @@ type Leg = Tour['legs'][number] & { path: Coordinate[] };
 const DRIVING_SPEED_MPS = 12.5;
 /** A routed leg this much longer than the editor's means that the graph lacks a passage. */
 const MAX_DETOUR_RATIO = 1.5;
+/** So does a route that ends this far from its stops, as along a promenade that the graph omits. */
+const MAX_ACCESS_DISTANCE_M = 100;
 
 function estimateLeg(path: Coordinate[], travelMode: Tour['travelMode']): Leg {
   const distanceM = getPathLengthM(path);
@@ -50,7 +52,8 @@ async function buildLeg(
   };
   const hasWaypoints = waypointPath.length > 2;
   const isDetour = routedLeg.distanceM > waypointLeg.distanceM * MAX_DETOUR_RATIO;
-  return hasWaypoints && isDetour ? waypointLeg : routedLeg;
+  const missesStops = accessDistanceM > MAX_ACCESS_DISTANCE_M;
+  return missesStops || (hasWaypoints && isDetour) ? waypointLeg : routedLeg;
 }
 
 /** Routes each leg on the graph where it has a route, and along the waypoints elsewhere. */
