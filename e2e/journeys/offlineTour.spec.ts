@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import {
   findButton,
   findText,
-  getApiUrl,
+  getServerUrls,
   launchApp,
   readSightDescription,
   readTour,
@@ -92,7 +92,7 @@ test('a traveller previews, buys, downloads and walks a tour offline', async ({
 
   await test.step('block the network', async () => {
     await context.setOffline(true);
-    const request = page.evaluate((url) => fetch(url), `${getApiUrl()}/health`);
+    const request = page.evaluate((url) => fetch(url), `${getServerUrls().apiUrl}/health`);
     await expect(request).rejects.toThrow('Failed to fetch');
   });
 

@@ -107,15 +107,14 @@ export const EXPLORE_STATES: ScreenState[] = [
     route: PLACES_ROUTE,
     steps: [
       press('places.datesTitle'),
-      (page, { t }) =>
-        page.getByRole('dialog').getByText(t('places.firstDay'), { exact: true }).click(),
+      press('places.firstDay'),
       selectDate('2099-01-01'),
       press('places.showEvents'),
     ],
     expectedMessage: 'places.noEventsTitle',
   },
   { name: 'place', route: '/places/cafe-gabriadze', expectedMessage: 'places.hours' },
-  { name: 'place-event', route: '/places/tbilisi-alilo-2028', expectedMessage: 'places.dates' },
+  { name: 'place-event', route: '/places/tbilisi-alilo-2028', expectedMessage: 'places.event' },
   { name: 'search', route: '/search', expectedMessage: 'search.suggestions' },
   {
     name: 'search-results',

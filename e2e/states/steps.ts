@@ -14,6 +14,7 @@ export function createMessagePattern({ t }: Translator, key: MessageKey): RegExp
   return new RegExp(
     t(key)
       .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+      .replace(/\s/g, '\\s')
       .replaceAll('undefined', '.*'),
   );
 }

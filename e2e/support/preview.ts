@@ -6,21 +6,19 @@ import type { PreviewOptions } from '../../dev/browser/previewGlobals';
 import type { Switches } from '../../dev/simulation/switches';
 import { POSITION_NEAR_TOUR, TOUR } from './records';
 
-function readVariable(name: string): string {
-  const value = process.env[name];
-  if (!value) throw new Error(`${name} is not set; set both E2E_PREVIEW_URL and E2E_API_URL`);
-  return value;
-}
-
-export function getApiUrl(): string {
-  return readVariable('E2E_API_URL');
+export function getServerUrls(): { previewUrl: string; apiUrl: string } {
+  const previewUrl = process.env.E2E_PREVIEW_URL;
+  const apiUrl = process.env.E2E_API_URL;
+  if (!previewUrl || !apiUrl) throw new Error('Set both E2E_PREVIEW_URL and E2E_API_URL, or none.');
+  return { previewUrl, apiUrl };
 }
 
 /** Loads the app at `route`. `switches` apply to every later load too, until the result is disposed. */
 export async function launchApp(page: Page, route: string, switches: Partial<Switches> = {}) {
-  const options: PreviewOptions = { apiUrl: getApiUrl(), switches };
+  const { previewUrl, apiUrl } = getServerUrls();
+  const options: PreviewOptions = { apiUrl, switches };
   const script = await page.addInitScript((value) => void (window.ambaviPreview = value), options);
-  await page.goto(readVariable('E2E_PREVIEW_URL') + route);
+  await page.goto(previewUrl + route);
   return script;
 }
 
