@@ -1,6 +1,6 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
-import typescriptEslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -25,7 +25,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'var', 'data', 'test-results']),
   expoConfig,
-  { files: ['**/*.{ts,tsx}'], rules: typescriptEslint.configs.recommended.at(-1).rules },
+  { files: ['**/*.{ts,tsx}'], rules: typescriptConfigs.recommended.at(-1).rules },
   {
     files: ['**/*.{ts,tsx}'],
     settings: { 'import/resolver': { typescript: true } },

@@ -3,7 +3,7 @@ import '../global.css';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, Suspense, use, useEffect } from 'react';
+import { type ReactElement, Suspense, use, useEffect } from 'react';
 
 import type { App } from './createApp';
 import { FONT_ASSETS } from './design-system/fonts';
@@ -15,16 +15,13 @@ const routeContext = require.context('../app', true, /\.tsx$/);
 
 interface AppRootProps {
   app: Promise<App>;
-  /** Drawn above every screen. */
-  overlay?: ReactNode;
 }
 
-function LoadedApp({ app, overlay }: AppRootProps): ReactElement {
+function LoadedApp({ app }: AppRootProps): ReactElement {
   useEffect(() => SplashScreen.hide(), []);
   return (
     <AppProviders app={use(app)}>
       <ExpoRoot context={routeContext} />
-      {overlay}
     </AppProviders>
   );
 }

@@ -39,7 +39,7 @@ interface FakeBillingOptions {
   accountStorage?: StorageService;
 }
 
-export const FAKE_PRICE = '$4.99';
+const FAKE_PRICE = '$4.99';
 const ACCOUNT_KEY = 'fakeStoreAccount';
 
 export function createFakeBilling({

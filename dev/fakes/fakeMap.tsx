@@ -34,7 +34,6 @@ function FakeMarker({ accessibilityLabel, onPress, children }: MapMarkerProps): 
   );
 }
 
-/** Pressing the element with the test id `map-background` is a tap that hits no marker. */
 export function createFakeMap(): FakeMap {
   const mountedViews: { current: MapViewProps }[] = [];
 
@@ -55,7 +54,7 @@ export function createFakeMap(): FakeMap {
   }
 
   function FakeMapView(props: MapViewProps): ReactNode {
-    const { ref, onPress, children } = props;
+    const { ref, children } = props;
     const latestProps = useRef(props);
     useEffect(() => {
       latestProps.current = props;
@@ -64,12 +63,7 @@ export function createFakeMap(): FakeMap {
     useImperativeHandle(ref, () => ({
       moveTo: (camera) => moveCamera(latestProps.current, camera, false),
     }));
-    return (
-      <View testID="map">
-        <Pressable testID="map-background" accessible={false} onPress={onPress} />
-        {children}
-      </View>
-    );
+    return <View testID="map">{children}</View>;
   }
 
   function FakeLine(props: MapLineProps): ReactNode {

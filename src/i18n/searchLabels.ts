@@ -6,7 +6,7 @@ import { type MessageKey, translators } from './translator';
 
 const labelsByKey = new Map<MessageKey, string[]>();
 
-export function getTypeLabelKey({ kind, record }: SearchEntry): MessageKey {
+function getTypeLabelKey({ kind, record }: SearchEntry): MessageKey {
   if (kind === 'sight') return `sightTypes.${record.sightType}`;
   if (kind === 'place') return `places.${record.category}`;
   if (kind === 'tip') return `tipCategories.${record.category}`;

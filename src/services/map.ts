@@ -22,8 +22,6 @@ export interface MapViewProps {
   isInteractive: boolean;
   /** Called when the camera comes to rest. `isUserGesture` is false after `moveTo`. */
   onCameraChange?: (camera: Camera, isUserGesture: boolean) => void;
-  /** Called for a tap that hits no marker. */
-  onPress?: () => void;
   /** `Marker` and `Line` elements, possibly wrapped in other components. */
   children?: ReactNode;
 }

@@ -43,7 +43,6 @@ export function createLeafletMap(
     isUserGesture = false;
     getProps().onCameraChange?.({ center: { lat, lng }, zoom: map.getZoom() }, wasUserGesture);
   });
-  map.on('click', () => getProps().onPress?.());
 
   // A screen under another one in the stack has no size, and keeps its camera.
   const resizeObserver = new ResizeObserver(

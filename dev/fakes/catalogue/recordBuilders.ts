@@ -22,7 +22,7 @@ export function createText(en: string, ru: string, ka: string): LocalizedText {
   return { en, ru, ka };
 }
 
-export function createDescription({ en, ru, ka }: LocalizedText): LocalizedText {
+function createDescription({ en, ru, ka }: LocalizedText): LocalizedText {
   return createText(`The story of ${en}.`, `История: ${ru}.`, `ამბავი: ${ka}.`);
 }
 

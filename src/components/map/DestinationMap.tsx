@@ -2,11 +2,13 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useRef,
   useState,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
 import { type Coordinate, type Destination, isInsideBoundingBox } from '@ambavi/contract';
 
@@ -14,6 +16,7 @@ import {
   type Camera,
   centerCamera,
   fitCamera,
+  type Viewport,
   type ViewportPadding,
   widenBoundingBox,
 } from '@/domain/camera';
@@ -54,7 +57,10 @@ export function DestinationMap({
 }: DestinationMapProps): ReactElement {
   const { map } = useApp().services;
   const windowSize = useWindowDimensions();
-  const viewport = props.previewSize ?? windowSize;
+  const [measuredSize, setMeasuredSize] = useState<Viewport | null>(null);
+  const viewport = props.previewSize ?? measuredSize ?? windowSize;
+  // Kept in view when the map or its padding is resized, until the camera is moved another way.
+  const fittedCoordinatesRef = useRef<Coordinate[] | null>(props.initialCoordinates);
   const mapRef = useRef<MapHandle>(null);
   const [camera, setCamera] = useState(() =>
     fitCamera(props.initialCoordinates, viewport, padding),
@@ -68,21 +74,39 @@ export function DestinationMap({
   );
 
   function moveTo(nextCamera: Camera): void {
+    fittedCoordinatesRef.current = null;
     mapRef.current?.moveTo(nextCamera);
+  }
+
+  function fitCoordinates(coordinates: Coordinate[]): void {
+    moveTo(fitCamera(coordinates, viewport, padding));
+    fittedCoordinatesRef.current = coordinates;
   }
 
   function handleCameraChange(nextCamera: Camera, isUserGesture: boolean): void {
     setCamera(nextCamera);
-    if (isUserGesture) props.onUserGesture?.();
+    if (!isUserGesture) return;
+    fittedCoordinatesRef.current = null;
+    props.onUserGesture?.();
   }
 
+  /** A screen that is hidden in the stack can measure as empty. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setMeasuredSize(layout);
+  }
+
+  const refitCamera = useEffectEvent(() => {
+    if (fittedCoordinatesRef.current) fitCoordinates(fittedCoordinatesRef.current);
+  });
+  useEffect(() => refitCamera(), [viewport.height, padding.bottom]);
+
   useImperativeHandle(ref, () => ({
-    fit: (coordinates) => moveTo(fitCamera(coordinates, viewport, padding)),
+    fit: fitCoordinates,
     centerOn: (coordinate, zoom) => moveTo(centerCamera(coordinate, zoom, padding)),
   }));
 
   return (
-    <View className="absolute inset-0 bg-land">
+    <View className="absolute inset-0 bg-land" onLayout={handleLayout}>
       <MapContext value={{ camera, viewport, moveTo }}>
         <map.View
           key={sourceKey}

@@ -19,8 +19,7 @@ import { RouteLine } from './RouteLine';
 import { UserDot } from './UserDot';
 
 const REROUTE_DISTANCE_M = 50;
-/** The camera is computed for the whole window, of which the summary takes the bottom. */
-const PADDING = { top: 190, bottom: 130, horizontal: 48 };
+const PADDING = { top: 120, bottom: 56, horizontal: 48 };
 
 interface DirectionsMapProps {
   destination: Destination;

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Coordinate, decodePolyline, type Destination, type Tour } from '@ambavi/contract';
@@ -35,24 +35,19 @@ export function TourMap({ tour, destination, sheetHeight }: TourMapProps): React
   const insets = useSafeAreaInsets();
   const catalogue = useCatalogue();
   const mapRef = useRef<DestinationMapHandle>(null);
-  const [cameraMode, setCameraMode] = useState<'route' | 'follow' | 'free'>('route');
+  const [isFollowing, setIsFollowing] = useState(false);
   const path = useMemo(() => decodePolyline(tour.polyline), [tour.polyline]);
   const coordinates = [...path, ...getTourStops(catalogue, tour)];
   const padding = { top: insets.top + 84, bottom: sheetHeight + 40, horizontal: 40 };
   usePositionSampling();
 
   function followUser(position: Coordinate): void {
-    setCameraMode('follow');
+    setIsFollowing(true);
     mapRef.current?.centerOn(position, tour.travelMode === 'drive' ? ROAD_ZOOM : STREET_ZOOM);
   }
 
-  const fitRoute = useEffectEvent(() => {
-    if (cameraMode === 'route') mapRef.current?.fit(coordinates);
-  });
-  useEffect(() => fitRoute(), [sheetHeight]);
-
   function showWholeRoute(): void {
-    setCameraMode('route');
+    setIsFollowing(false);
     mapRef.current?.fit(coordinates);
   }
 
@@ -64,12 +59,12 @@ export function TourMap({ tour, destination, sheetHeight }: TourMapProps): React
         initialCoordinates={coordinates}
         padding={padding}
         bottomInset={sheetHeight}
-        onUserGesture={() => setCameraMode('free')}
+        onUserGesture={() => setIsFollowing(false)}
       >
         <RouteLine path={path} />
         <TourPins tour={tour} />
         <UserDot />
-        {cameraMode === 'follow' && <CameraFollower padding={padding} />}
+        {isFollowing && <CameraFollower padding={padding} />}
       </DestinationMap>
       <MapOverlay
         topLeft={

@@ -18,8 +18,7 @@ import { DayLayers, getDayCoordinates } from './DayLayers';
 import { DayTotals } from './DayTotals';
 import { formatDayTitle } from './tripText';
 
-/** The camera is computed for the whole window, of which the totals take the bottom. */
-const PADDING = { top: 150, bottom: 110, horizontal: 48 };
+const PADDING = { top: 110, bottom: 56, horizontal: 48 };
 
 export function DayMapScreen({ trip, dayIndex }: { trip: Trip; dayIndex: number }): ReactElement {
   const translator = useTranslator();

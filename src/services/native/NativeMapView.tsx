@@ -1,6 +1,6 @@
-import { createContext, type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { type MapPressEvent, UrlTile } from 'react-native-maps';
+import MapView, { UrlTile } from 'react-native-maps';
 
 import { TILE_SIZE_PX } from '@ambavi/contract';
 
@@ -12,11 +12,6 @@ import type { MapViewProps, TileSource } from '../map';
 import { toCamera, toRegion } from './mapGeometry';
 
 const MOVE_DURATION_MS = 350;
-/** Apple Maps reports a tap only once it cannot become a double tap, even a tap on a marker. */
-const MARKER_PRESS_WINDOW_MS = 600;
-
-/** A marker calls this when it is pressed. */
-export const MarkerPressContext = createContext<() => void>(() => {});
 
 interface LocalTilesProps {
   source: Extract<TileSource, { kind: 'local' }>;
@@ -49,40 +44,34 @@ export function NativeMapView({
   files,
   ...props
 }: MapViewProps & { files: FileService }): ReactElement {
-  const { tileSource, initialCamera, isInteractive, onCameraChange, onPress, children } = props;
+  const { tileSource, initialCamera, isInteractive, onCameraChange, children } = props;
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const map = useRef<MapView>(null);
-  const interaction = useRef({ isReady: false, isUserGesture: false, markerPressedAtMs: 0 });
-  const requestedCamera = useRef<Camera | null>(null);
+  const interaction = useRef({ isReady: false, isUserGesture: false });
+  const pendingCamera = useRef<Camera | null>(null);
   const localSource = tileSource.kind === 'local' ? tileSource : null;
 
   /** Android drops a camera command that arrives before the map is ready. */
   function moveTo(camera: Camera): void {
-    requestedCamera.current = camera;
     interaction.current.isUserGesture = false;
-    if (interaction.current.isReady && viewport)
+    if (interaction.current.isReady && viewport) {
+      pendingCamera.current = null;
       map.current?.animateToRegion(toRegion(camera, viewport), MOVE_DURATION_MS);
+    } else {
+      pendingCamera.current = camera;
+    }
   }
   useImperativeHandle(ref, () => ({ moveTo }));
 
+  /** Android calls this again each time the map is re-attached. */
   function handleMapReady(): void {
     interaction.current.isReady = true;
-    if (requestedCamera.current) moveTo(requestedCamera.current);
+    if (pendingCamera.current) moveTo(pendingCamera.current);
   }
 
   /** Apple Maps never sets `isGesture`. */
   function markUserGesture(): void {
     interaction.current.isUserGesture = true;
-  }
-
-  function markMarkerPress(): void {
-    interaction.current.markerPressedAtMs = Date.now();
-  }
-
-  function handlePress({ nativeEvent }: MapPressEvent): void {
-    const followsMarkerPress =
-      Date.now() - interaction.current.markerPressedAtMs < MARKER_PRESS_WINDOW_MS;
-    if (nativeEvent.action !== 'marker-press' && !followsMarkerPress) onPress?.();
   }
 
   return (
@@ -112,7 +101,6 @@ export function NativeMapView({
           onMapReady={handleMapReady}
           onPanDrag={markUserGesture}
           onDoublePress={markUserGesture}
-          onPress={handlePress}
           onRegionChangeComplete={(region, { isGesture }) => {
             const isUserGesture = isGesture === true || interaction.current.isUserGesture;
             interaction.current.isUserGesture = false;
@@ -120,7 +108,7 @@ export function NativeMapView({
           }}
         >
           {localSource && <LocalTiles source={localSource} files={files} />}
-          <MarkerPressContext value={markMarkerPress}>{children}</MarkerPressContext>
+          {children}
         </MapView>
       )}
     </View>

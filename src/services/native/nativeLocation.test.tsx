@@ -10,6 +10,7 @@ it.each([
   [{}, 'granted'],
   [{ isPrecise: false }, 'approximate'],
   [{ status: 'denied' }, 'denied'],
+  [{ status: 'denied', canAskAgain: true }, 'undetermined'],
   [{ status: 'undetermined' }, 'undetermined'],
   [{ areServicesEnabled: false }, 'servicesDisabled'],
 ])('reads %j as %s', async (state, expectedAccess) => {

@@ -35,18 +35,24 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({
   if (data?.locations) emitLocations(data.locations);
 });
 
+let hasRequestedAccess = false;
+
 async function getAccess(): Promise<LocationAccess> {
   // First, because iOS reports the permission as denied while location services are off.
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesDisabled';
-  const { status, android, ios } = await Location.getForegroundPermissionsAsync();
+  const { status, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
   if (status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (status === Location.PermissionStatus.DENIED) return 'denied';
+  if (status === Location.PermissionStatus.DENIED) {
+    // Android also reports an expired "Only this time" grant as denied, so ask once per launch.
+    return canAskAgain && !hasRequestedAccess ? 'undetermined' : 'denied';
+  }
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
 export const nativeLocation: LocationService = {
   getAccess,
   async requestAccess() {
+    hasRequestedAccess = true;
     await Location.requestForegroundPermissionsAsync();
     return getAccess();
   },

@@ -1,11 +1,11 @@
-import { type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import { Marker, Polyline } from 'react-native-maps';
 
 import type { FileService } from '../files';
 import type { MapLineProps, MapMarkerProps, MapService, MapViewProps } from '../map';
 import { toLatLng } from './mapGeometry';
-import { MarkerPressContext, NativeMapView } from './NativeMapView';
+import { NativeMapView } from './NativeMapView';
 
 /** Google Maps otherwise puts the marker's bottom edge on the coordinate. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -17,16 +17,12 @@ function NativeMarker({
   onPress,
   children,
 }: MapMarkerProps): ReactElement {
-  const markMarkerPress = use(MarkerPressContext);
   return (
     <Marker
       coordinate={toLatLng(coordinate)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
-      onPress={() => {
-        markMarkerPress();
-        onPress?.();
-      }}
+      onPress={() => onPress?.()}
     >
       {/* The library's marker does not pass its own `accessibilityLabel` to the platform. */}
       <View

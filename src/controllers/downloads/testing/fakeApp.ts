@@ -6,7 +6,7 @@ import { SIGHTS } from '../../../../dev/fakes/catalogue/fixedSights';
 import { createHeadlessServices } from '../../../../dev/fakes/createHeadlessServices';
 import { launchControllers } from './launchControllers';
 
-export { createHeadlessServices, mediaByUrl, SIGHTS, TOURS };
+export { createHeadlessServices, mediaByUrl, TOURS };
 
 export const TOUR_PACK = { packType: 'tour', ownerId: 'old-tbilisi', lang: 'en' } as const;
 export const GUIDE_PACK = { packType: 'guide', ownerId: 'tbilisi', lang: 'en' } as const;

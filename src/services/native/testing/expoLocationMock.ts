@@ -13,6 +13,7 @@ const executors = new Map<string, TaskExecutor>();
 function createInitialState() {
   return {
     status: 'granted' as 'granted' | 'denied' | 'undetermined',
+    canAskAgain: false,
     isPrecise: true,
     areServicesEnabled: true,
     tasks: new Map<string, LocationTaskOptions>(),
@@ -54,14 +55,19 @@ export async function hasServicesEnabledAsync() {
 }
 
 export async function getForegroundPermissionsAsync() {
-  const { status, isPrecise, areServicesEnabled } = locationMock;
+  const { status, canAskAgain, isPrecise, areServicesEnabled } = locationMock;
   if (isIos)
     return {
       status: areServicesEnabled ? status : 'denied',
+      canAskAgain,
       ios: { accuracy: isPrecise ? 'full' : 'reduced' },
     };
   const grantedAccuracy = isPrecise ? 'fine' : 'coarse';
-  return { status, android: { accuracy: status === 'granted' ? grantedAccuracy : 'none' } };
+  return {
+    status,
+    canAskAgain,
+    android: { accuracy: status === 'granted' ? grantedAccuracy : 'none' },
+  };
 }
 
 export async function requestForegroundPermissionsAsync() {
