@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import {
@@ -39,6 +40,12 @@ it('reports the errors of all files at once, with file, line and field', async (
     'content/town/sights/free.yaml:4: name.de: unknown key',
     'content/town/sights/free.yaml:7: lng: expected a number such as 120 or 41.6938, received "east"',
   ]);
+});
+
+it('reports an invalid tour file once, and not again at each of its stops', async () => {
+  await fixture.editRecord(TOUR_FILE, { theme: 'histroy' });
+
+  expect(await fixture.listErrors()).toEqual([expect.stringMatching(/walk\.yaml:\d+: theme: /)]);
 });
 
 describe('record rules', () => {
@@ -102,6 +109,7 @@ describe('source files', () => {
   it.each([
     ['audio/en/moon.mp3', 'references unknown sight "moon"'],
     ['audio/de/free.mp3', 'expected audio/<en|ru|ka>/'],
+    ['audio/en/free/take-1.mp3', 'expected audio/<en|ru|ka>/'],
     ['audio/ka/free.mp3', 'audioLanguages of sight "free" does not include "ka"'],
     ['audio/en/free.wav', 'is not an MP3 or an M4A'],
   ])('refuses a recording saved as %s', async (file, expectedMessage) => {
@@ -130,6 +138,35 @@ describe('source files', () => {
       expect.stringMatching(`^data/photos/view.jpg: .*${expectedMessage}`),
     ]);
   });
+
+  it('names a photo in an unsupported format', async () => {
+    const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } });
+    await fixture.editRecord(STOP_FILE, { photos: [PHOTO_ENTRY] });
+    await fixture.writeSourceFile('photos/view.gif', await image.gif().toBuffer());
+
+    expect(await fixture.listErrors()).toEqual([
+      expect.stringContaining('data/photos/view.gif: format "gif" is not supported'),
+    ]);
+  });
+
+  it('names a basemap that is not PMTiles', async () => {
+    await fixture.writeSourceFile('basemap.pmtiles', '<html>');
+
+    expect(await fixture.listErrors()).toEqual([
+      expect.stringMatching(/^data\/basemap\.pmtiles: cannot be read as PMTiles: \w/),
+    ]);
+  });
+});
+
+it('names the photo files that no record lists', async () => {
+  await fixture.editRecord(STOP_FILE, { photos: [PHOTO_ENTRY] });
+  await fixture.writeSourceFile('photos/VIEW.JPG', '');
+  await fixture.writeSourceFile('photos/view.jpg.jpg', '');
+  const { content, sourceData } = await checkContent(fixture.directories);
+
+  const { coverage } = summarizeContent(content, sourceData);
+
+  expect(coverage).toContain('Photo files that no record lists: view.jpg.jpg');
 });
 
 it('summarises counts and coverage', async () => {

@@ -1,10 +1,12 @@
+import path from 'node:path';
+
 import type { Content } from '../content/content.ts';
 import type { ContentError } from '../content/contentError.ts';
 import { loadContent } from '../content/loadContent.ts';
 import { type SourceData, loadSourceData } from '../content/sourceData.ts';
 import { checkCoordinates } from './checkCoordinates.ts';
 import { checkEventDates } from './checkEvents.ts';
-import { checkImages, checkRecordings } from './checkMediaFiles.ts';
+import { checkBasemap, checkImages, checkRecordings } from './checkMediaFiles.ts';
 import { checkSchematics } from './checkSchematics.ts';
 import { checkTexts } from './checkTexts.ts';
 import { checkTours } from './checkTours.ts';
@@ -31,14 +33,18 @@ export async function checkContent(directories: InputDirectories): Promise<Check
   const { sourceData, errors: sourceDataErrors } = await loadSourceData(
     directories.sourceDataDirectory,
   );
+  const hasInvalidTour = fileErrors.some(
+    ({ file }) => path.basename(path.dirname(file)) === 'tours',
+  );
   const errors = [
     ...fileErrors,
     ...sourceDataErrors,
-    ...checkTexts(content),
+    ...checkTexts(content, { hasInvalidTour }),
     ...checkCoordinates(content),
     ...checkTours(content, declaredSightIds),
     ...content.places.flatMap(checkEventDates),
     ...(await checkSchematics(content)),
+    ...(await checkBasemap(content, sourceData)),
     ...(await checkImages(content, sourceData)),
     ...(await checkRecordings(content, sourceData, declaredSightIds)),
   ].sort((a, b) => a.file.localeCompare(b.file, 'en') || (a.line ?? 0) - (b.line ?? 0));

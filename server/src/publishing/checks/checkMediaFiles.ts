@@ -1,5 +1,3 @@
-import { stat } from 'node:fs/promises';
-
 import { LANGUAGES } from '@ambavi/contract';
 import pMap from 'p-map';
 
@@ -10,9 +8,11 @@ import {
   createFileError,
   getErrorMessage,
 } from '../content/contentError.ts';
+import { assertFileSize } from '../content/readFiles.ts';
 import { MAX_SOURCE_FILE_BYTES, type SourceData, findPhotoPath } from '../content/sourceData.ts';
 import { inspectImage } from '../media/images.ts';
 import { inspectRecording } from '../media/recordings.ts';
+import { hasStreetsAround } from '../tiles/mapSource.ts';
 
 const INSPECTION_CONCURRENCY = 8;
 
@@ -24,10 +24,7 @@ async function inspectFiles(
     new Set(files),
     async (file) => {
       try {
-        const { size } = await stat(file);
-        if (size > MAX_SOURCE_FILE_BYTES) {
-          throw new Error(`${size} bytes exceeds the limit of ${MAX_SOURCE_FILE_BYTES}`);
-        }
+        await assertFileSize(file, MAX_SOURCE_FILE_BYTES);
         await inspectFile(file);
         return [];
       } catch (error) {
@@ -61,9 +58,11 @@ function findRecordingError(
   content: Content,
   declaredSightIds: Set<string>,
 ): string | null {
-  const [directory, sightId = ''] = recordingKey.split('/');
+  const [directory, sightId = '', ...extraSegments] = recordingKey.split('/');
   const language = LANGUAGES.find((candidate) => candidate === directory);
-  if (!language) return `expected audio/<${LANGUAGES.join('|')}>/<sightId>.mp3 or .m4a`;
+  if (!language || extraSegments.length > 0) {
+    return `expected audio/<${LANGUAGES.join('|')}>/<sightId>.mp3 or .m4a`;
+  }
   if (!declaredSightIds.has(sightId)) return `the file name references unknown sight "${sightId}"`;
   const sight = content.sights.find(({ id }) => id === sightId);
   return sight && !sight.audioLanguages.includes(language)
@@ -82,4 +81,22 @@ export async function checkRecordings(
   });
   const formatErrors = await inspectFiles(sourceData.recordingPaths.values(), inspectRecording);
   return [...referenceErrors, ...formatErrors];
+}
+
+/** Reads one tile per destination, which finds a failed download before any audio is built. */
+export async function checkBasemap(
+  { destinations }: Content,
+  { basemapPath }: SourceData,
+): Promise<ContentError[]> {
+  if (!basemapPath) return [];
+  try {
+    await hasStreetsAround(
+      basemapPath,
+      destinations.map(({ center }) => center),
+    );
+    return [];
+  } catch (error) {
+    const { cause = error } = error as Error;
+    return [createFileError(basemapPath, `cannot be read as PMTiles: ${getErrorMessage(cause)}`)];
+  }
 }

@@ -4,7 +4,12 @@ import { isInsideBoundingBox } from '@ambavi/contract';
 import { z } from 'zod';
 
 import type { Content } from '../content/content.ts';
-import { type ContentError, createFileError, getErrorMessage } from '../content/contentError.ts';
+import {
+  type ContentError,
+  createFileError,
+  formatFieldPath,
+  getErrorMessage,
+} from '../content/contentError.ts';
 import { type Schematic, readSchematic } from '../content/schematic.ts';
 import { GEORGIA_BBOX } from './checkCoordinates.ts';
 
@@ -29,7 +34,7 @@ async function checkSchematic(file: string): Promise<ContentError[]> {
     }
     return error.issues.map((issue) => ({
       ...createFileError(file, issue.message),
-      field: z.core.toDotPath(issue.path),
+      field: formatFieldPath(issue.path),
     }));
   }
 }

@@ -38,15 +38,21 @@ function checkLength(
   return [createFieldError(source, fieldPath, message)];
 }
 
-function checkLengths(content: Content): ContentError[] {
+function checkLengths(content: Content, hasInvalidTour: boolean): ContentError[] {
   const stopIds = collectStopIds(content);
+  // The stops of an invalid tour file are unknown, so a sight with a stop's length counts as one.
+  function isStop({ id, description }: SightEntry): boolean {
+    return (
+      stopIds.has(id) || (hasInvalidTour && listWords(description.en).length > SIGHT_LIMIT.max)
+    );
+  }
   return [
-    ...content.sights.flatMap(({ id, source, description }) =>
-      LANGUAGES.flatMap((language) => {
-        const limit = stopIds.has(id) ? STOP_LIMIT : SIGHT_LIMIT;
-        return checkLength(source, ['description', language], description[language], limit);
-      }),
-    ),
+    ...content.sights.flatMap((sight) => {
+      const limit = isStop(sight) ? STOP_LIMIT : SIGHT_LIMIT;
+      return LANGUAGES.flatMap((language) =>
+        checkLength(sight.source, ['description', language], sight.description[language], limit),
+      );
+    }),
     ...content.tours.flatMap(({ source, description }) =>
       checkLength(source, ['description', 'en'], description.en, TOUR_LIMIT),
     ),
@@ -77,9 +83,12 @@ function checkReusedSentences(sights: SightEntry[], language: Language): Content
     );
 }
 
-export function checkTexts(content: Content): ContentError[] {
+export function checkTexts(
+  content: Content,
+  { hasInvalidTour }: { hasInvalidTour: boolean },
+): ContentError[] {
   return [
-    ...checkLengths(content),
+    ...checkLengths(content, hasInvalidTour),
     ...LANGUAGES.flatMap((language) => checkReusedSentences(content.sights, language)),
   ];
 }

@@ -50,12 +50,12 @@ function checkStopLocations(tour: TourEntry, stops: SightEntry[]): ContentError[
   });
 }
 
-function checkStopPictures(tour: TourEntry, stops: SightEntry[]): ContentError[] {
-  const pictures = stops.flatMap(({ id, illustration, photos }) => [
+function checkStopImages(tour: TourEntry, stops: SightEntry[]): ContentError[] {
+  const images = stops.flatMap(({ id, illustration, photos }) => [
     { id, label: `illustration "${illustration}"` },
     ...photos.map(({ file }) => ({ id, label: `photo "${getPhotoKey(file)}"` })),
   ]);
-  return findDuplicates(pictures, ({ label }) => label).map(({ duplicate, original }) =>
+  return findDuplicates(images, ({ label }) => label).map(({ duplicate, original }) =>
     createStopError(
       tour,
       duplicate.id,
@@ -81,7 +81,7 @@ export function checkTours(content: Content, declaredSightIds: Set<string>): Con
     return [
       ...checkStopIds(tour, declaredSightIds),
       ...checkStopLocations(tour, stops),
-      ...checkStopPictures(tour, stops),
+      ...checkStopImages(tour, stops),
       ...checkWalkDistance(tour, content),
     ];
   });

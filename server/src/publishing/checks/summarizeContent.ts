@@ -1,6 +1,8 @@
+import path from 'node:path';
+
 import { LANGUAGES } from '@ambavi/contract';
 
-import type { Content } from '../content/content.ts';
+import { type Content, listIllustratedEntries } from '../content/content.ts';
 import { type SourceData, findPhotoPath } from '../content/sourceData.ts';
 import { listAudioSources } from '../media/audioSources.ts';
 
@@ -71,6 +73,19 @@ function describeCoverage({ sights, places }: Content, sourceData: SourceData): 
   ];
 }
 
+/** A misspelt file name is no error, because every photo is optional; this line reveals it. */
+function describeUnlistedPhotos(content: Content, sourceData: SourceData): string[] {
+  const listedPaths = new Set(
+    listIllustratedEntries(content)
+      .flatMap(({ photos }) => photos)
+      .map(({ file }) => findPhotoPath(sourceData, file)),
+  );
+  const fileNames = [...sourceData.photoPaths.values()]
+    .filter((file) => !listedPaths.has(file))
+    .map((file) => path.basename(file));
+  return fileNames.length > 0 ? [`Photo files that no record lists: ${fileNames.join(', ')}`] : [];
+}
+
 export function summarizeContent(content: Content, sourceData: SourceData): ContentSummary {
   const groups = content.destinations
     .toSorted((a, b) => a.sortOrder - b.sortOrder)
@@ -85,6 +100,9 @@ export function summarizeContent(content: Content, sourceData: SourceData): Cont
       ...Object.fromEntries(groups.map(({ id, group }) => [id, countLanguages(group, sourceData)])),
       total: countLanguages(content, sourceData),
     },
-    coverage: describeCoverage(content, sourceData),
+    coverage: [
+      ...describeCoverage(content, sourceData),
+      ...describeUnlistedPhotos(content, sourceData),
+    ],
   };
 }

@@ -16,7 +16,7 @@ export interface RecordSource {
   getLine: (fieldPath: FieldPath) => number;
 }
 
-function formatFieldPath(fieldPath: FieldPath): string {
+export function formatFieldPath(fieldPath: FieldPath): string {
   return fieldPath
     .map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`))
     .join('')

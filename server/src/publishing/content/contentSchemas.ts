@@ -23,8 +23,8 @@ import {
 
 const DEFAULT_OVERVIEW_ZOOM = 14;
 
-const latitude = createNumberSchema(latitudeSchema);
-const longitude = createNumberSchema(longitudeSchema);
+const latitudeFieldSchema = createNumberSchema(latitudeSchema);
+const longitudeFieldSchema = createNumberSchema(longitudeSchema);
 
 const photoSchema = z.strictObject({
   file: textSchema.regex(
@@ -37,14 +37,14 @@ const photoSchema = z.strictObject({
   downloadUrl: createOptionalSchema(httpUrlSchema),
 });
 
-const pictureFields = {
+const imageFields = {
   illustration: textSchema,
   photos: createOptionalSchema(z.array(photoSchema)).transform((photos) => photos ?? []),
 };
 
 const locationFields = {
-  lat: latitude,
-  lng: longitude,
+  lat: latitudeFieldSchema,
+  lng: longitudeFieldSchema,
   osmId: createOptionalSchema(
     textSchema.regex(/^(?:node|way|relation)\/\d+$/, 'expected node/<n>, way/<n> or relation/<n>'),
   ),
@@ -56,9 +56,9 @@ export const destinationFileSchema = z.strictObject({
   tagline: translatedTextSchema,
   region: textSchema,
   sortOrder: createNumberSchema(z.int32()),
-  center: z.strictObject({ lat: latitude, lng: longitude }),
+  center: z.strictObject({ lat: latitudeFieldSchema, lng: longitudeFieldSchema }),
   bbox: z
-    .tuple([longitude, latitude, longitude, latitude])
+    .tuple([longitudeFieldSchema, latitudeFieldSchema, longitudeFieldSchema, latitudeFieldSchema])
     .refine(
       ([west, south, east, north]) => west < east && south < north,
       'expected [west, south, east, north] with west < east and south < north',
@@ -66,7 +66,7 @@ export const destinationFileSchema = z.strictObject({
   overviewZoom: createOptionalSchema(createNumberSchema(z.int().min(8).max(14))).transform(
     (zoom) => zoom ?? DEFAULT_OVERVIEW_ZOOM,
   ),
-  ...pictureFields,
+  ...imageFields,
 });
 
 export const sightFileSchema = z.strictObject({
@@ -75,7 +75,7 @@ export const sightFileSchema = z.strictObject({
   sightType: z.enum(SIGHT_TYPES),
   ...locationFields,
   radiusM: createOptionalSchema(createNumberSchema(z.int().min(30).max(1000))),
-  ...pictureFields,
+  ...imageFields,
   description: translatedTextSchema,
   narration: createOptionalSchema(translatedTextSchema.partial()),
   visitorInfo: createOptionalSchema(translatedTextSchema),
@@ -93,10 +93,10 @@ export const tourFileSchema = z.strictObject({
     /^[a-z0-9][a-z0-9_.]*$/,
     'expected lowercase letters, digits, underscores and dots',
   ),
-  ...pictureFields,
+  ...imageFields,
   stopIds: z.array(textSchema).min(5).max(14),
   waypoints: createOptionalSchema(
-    z.record(z.string(), z.array(z.tuple([latitude, longitude]))),
+    z.record(z.string(), z.array(z.tuple([latitudeFieldSchema, longitudeFieldSchema]))),
   ).transform(
     (waypoints) =>
       new Map(

@@ -38,7 +38,10 @@ function classifyFile(file: string, contentDirectory: string): ContentFile | nul
   return null;
 }
 
-function findIdError({ fileType, id }: ContentFile, acceptedFiles: Map<string, ContentFile>): string | null {
+function findIdError(
+  { fileType, id }: ContentFile,
+  acceptedFiles: Map<string, ContentFile>,
+): string | null {
   const isTooLong = fileType === 'destination' && id.length > MAX_DESTINATION_ID_LENGTH;
   if (!idSchema.safeParse(id).success || isTooLong) {
     return `"${id}" is not a valid id; use a short name of lowercase ASCII letters, digits and hyphens`;
@@ -60,7 +63,8 @@ export async function listContentFiles(
       ? findIdError(contentFile, acceptedFiles)
       : 'unexpected file; a record belongs in <destination>/{sights,tours,places,tips}/<id>.yaml';
     if (message) errors.push(createFileError(file, message));
-    else if (contentFile) acceptedFiles.set(`${contentFile.fileType}/${contentFile.id}`, contentFile);
+    else if (contentFile)
+      acceptedFiles.set(`${contentFile.fileType}/${contentFile.id}`, contentFile);
   }
   return { files: [...acceptedFiles.values()], errors };
 }

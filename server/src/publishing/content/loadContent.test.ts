@@ -1,6 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { type ContentFixture, FREE_SIGHT_FILE, createContentFixture } from '../testing/contentFixture.ts';
+import {
+  type ContentFixture,
+  FREE_SIGHT_FILE,
+  createContentFixture,
+} from '../testing/contentFixture.ts';
 import { loadContent } from './loadContent.ts';
 
 let fixture: ContentFixture;
@@ -17,7 +21,10 @@ async function loadFreeSight() {
 }
 
 async function rewriteFreeSight(rewrite: (text: string) => string | Uint8Array) {
-  await fixture.writeContentFile(FREE_SIGHT_FILE, rewrite(await fixture.readContentFile(FREE_SIGHT_FILE)));
+  await fixture.writeContentFile(
+    FREE_SIGHT_FILE,
+    rewrite(await fixture.readContentFile(FREE_SIGHT_FILE)),
+  );
 }
 
 describe('files as editors save them', () => {
@@ -28,6 +35,8 @@ describe('files as editors save them', () => {
     ['quoted numbers', (text) => text.replace(/: ([\d.]+)$/gm, ': "$1"')],
     ['no-break spaces', (text) => text.replaceAll(' ', '\u00A0')],
     ['trailing spaces', (text) => text.replaceAll('\n', '  \n')],
+    ['a comment after a value', (text) => text.replace('44.8', '44.8 # at the gate')],
+    ['a commented-out line', (text) => text.replace('  ru:', '  #ru: Old\n  ru:')],
     ['an optional key with no value', (text) => `${text}visitorInfo:\n`],
   ])('reads a file with %s like a clean one', async (_name, rewrite) => {
     const expectedSight = await loadFreeSight();
@@ -61,10 +70,16 @@ describe('files as editors save them', () => {
 });
 
 describe('refused files', () => {
+  // prettier-ignore
   it.each<[string, (text: string) => string | Uint8Array, string]>([
     ['a decimal comma', (text) => text.replace('44.8', '44,8'), ':7: lng: expected a number'],
     ['a repeated key', (text) => `lng: 44.8\n${text}`, ':8: Map keys must be unique'],
     ['a text cut by #', (text) => text.replace('Name', 'Bath #5'), ':2: "#5" is read as a comment'],
+    ['a spaced number sign', (text) => text.replace('Name', 'Bath # 5'), ':2: "# 5" is read as a comment'],
+    ['a hashtag', (text) => text.replace('Name', 'The #Tbilisi sign'), ':2: "#Tbilisi sign" is read as a comment'],
+    ['a leading &', (text) => text.replace('Name', '&Co Gallery'), ':2: "&Co" is read as an anchor'],
+    ['a leading !', (text) => text.replace('Name', '!Hola Gallery'), ':2: "!Hola" is read as a tag'],
+    ['a leading *', (text) => text.replace('Name', '*Star'), ':2: "*Star" is read as an alias'],
     ['UTF-16', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le'), 'cannot be read as UTF-8'],
     ['tabs', (text) => text.replace(/^ {2}/gm, '\t'), ':2: is indented with a tab'],
     ['no content', () => '', ':1: is empty'],
@@ -90,6 +105,8 @@ describe('refused files', () => {
   it('refuses an empty content directory, which would remove the whole catalogue', async () => {
     await fixture.removeContentFile('');
 
-    expect(await fixture.listErrors()).toEqual(['content: holds no <destination>/destination.yaml']);
+    expect(await fixture.listErrors()).toEqual([
+      'content: holds no <destination>/destination.yaml',
+    ]);
   });
 });

@@ -1,6 +1,4 @@
-import { readFile, stat } from 'node:fs/promises';
-
-import { type Document, LineCounter, isMap, isScalar, isSeq, parseDocument, visit } from 'yaml';
+import { LineCounter, isMap, isScalar, isSeq, parseDocument } from 'yaml';
 import type { z } from 'zod';
 
 import {
@@ -11,23 +9,14 @@ import {
   createFileError,
   getErrorMessage,
 } from './contentError.ts';
+import { findSyntaxErrors } from './findSyntaxErrors.ts';
+import { readTextFile } from './readFiles.ts';
 
 const MAX_FILE_SIZE_BYTES = 200_000;
 
 type ParseResult<Value> =
   | { isValid: true; value: Value; source: RecordSource }
   | { isValid: false; errors: ContentError[] };
-
-interface SyntaxFinding {
-  offset: number;
-  message: string;
-}
-
-export async function readTextFile(file: string, maxSizeBytes: number): Promise<string> {
-  const { size } = await stat(file);
-  if (size > maxSizeBytes) throw new Error(`${size} bytes exceeds the limit of ${maxSizeBytes}`);
-  return new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
-}
 
 function findFieldOffset(node: unknown, [key, ...remainingPath]: FieldPath): number | undefined {
   if (isMap(node)) {
@@ -39,35 +28,6 @@ function findFieldOffset(node: unknown, [key, ...remainingPath]: FieldPath): num
   const item = node.items[key];
   if (!isScalar(item) && !isMap(item) && !isSeq(item)) return undefined;
   return findFieldOffset(item, remainingPath) ?? item.range?.[0];
-}
-
-/** In `en: Take bus #37`, YAML drops `#37` as a comment, which would truncate the text silently. */
-function findTruncatedScalars(document: Document): SyntaxFinding[] {
-  const findings: SyntaxFinding[] = [];
-  visit(document, {
-    Scalar(_key, { type, comment, range }) {
-      if (type !== 'PLAIN' || !comment || !/^\d/.test(comment)) return;
-      const message = `"#${comment}" is read as a comment; put the whole value in quotes`;
-      findings.push({ offset: range?.[0] ?? 0, message });
-    },
-  });
-  return findings;
-}
-
-/** The parser's messages for these mistakes describe a later symptom, not the cause. */
-const SYNTAX_MISTAKES = [
-  { pattern: /^ *\t/m, message: 'is indented with a tab; use spaces' },
-  { pattern: /^```/m, message: 'is a Markdown code fence; remove the line' },
-];
-
-function findSyntaxErrors(document: Document, text: string): SyntaxFinding[] {
-  if (document.errors.length === 0) return findTruncatedScalars(document);
-  const mistakes = SYNTAX_MISTAKES.map(({ pattern, message }) => ({
-    offset: text.search(pattern),
-    message,
-  })).filter(({ offset }) => offset >= 0);
-  if (mistakes.length > 0) return mistakes;
-  return document.errors.map(({ pos, message }) => ({ offset: pos[0], message }));
 }
 
 /** Text that is pasted from a web page brings no-break spaces, which YAML does not split on. */
@@ -122,7 +82,7 @@ export async function parseYamlFile<Value>(
 ): Promise<ParseResult<Value>> {
   try {
     const text = await readTextFile(file, MAX_FILE_SIZE_BYTES);
- return parseYamlText(file, normalizeText(text), schema);
+    return parseYamlText(file, normalizeText(text), schema);
   } catch (error) {
     const message = `cannot be read as UTF-8 YAML: ${getErrorMessage(error)}`;
     return { isValid: false, errors: [createFileError(file, message)] };

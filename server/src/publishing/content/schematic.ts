@@ -1,7 +1,7 @@
 import { latitudeSchema, longitudeSchema } from '@ambavi/contract';
 import { z } from 'zod';
 
-import { readTextFile } from './parseYamlFile.ts';
+import { readTextFile } from './readFiles.ts';
 
 const MAX_FILE_SIZE_BYTES = 5_000_000;
 

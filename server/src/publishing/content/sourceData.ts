@@ -8,6 +8,8 @@ import { listFiles } from './listFiles.ts';
 
 /** The limit for one photo or recording. */
 export const MAX_SOURCE_FILE_BYTES = 40_000_000;
+/** Includes formats that cannot be published, so that such a photo is refused and not overlooked. */
+const IMAGE_FILE_PATTERN = /\.(?:jpe?g|jfif|png|webp|avif|hei[cf]|tiff?|gif|bmp)$/i;
 
 /** The optional files that editors supply beside the content. */
 export interface SourceData {
@@ -53,7 +55,8 @@ function indexFiles(
   const errors: ContentError[] = [];
   for (const file of files) {
     const duplicate = paths.get(getKey(file));
-    if (duplicate) errors.push(createFileError(file, `has the same name as ${duplicate}; keep one`));
+    if (duplicate)
+      errors.push(createFileError(file, `has the same name as ${duplicate}; keep one`));
     else paths.set(getKey(file), file);
   }
   return { paths, errors };
@@ -64,7 +67,7 @@ export async function loadSourceData(
 ): Promise<{ sourceData: SourceData; errors: ContentError[] }> {
   const photoFiles = await listFiles(getPhotoDirectory(sourceDataDirectory));
   // Sidecar files, such as .xmp, share a photo's name.
-  const imageFiles = photoFiles.filter((file) => /\.(?:jpe?g|png|webp|heic|tiff?)$/i.test(file));
+  const imageFiles = photoFiles.filter((file) => IMAGE_FILE_PATTERN.test(file));
   const photos = indexFiles(imageFiles, getPhotoKey);
 
   const audioDirectory = path.join(sourceDataDirectory, 'audio');
