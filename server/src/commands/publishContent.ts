@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { readDatabaseUrl, readDirectoryConfig } from '../config.ts';
 import { withDatabase } from '../database/connection.ts';
+import { assertMigrated } from '../database/migrations.ts';
 import { formatPlan } from '../publishing/formatPlan.ts';
 import { isDryRunRequested } from '../publishing/isDryRunRequested.ts';
 import { withProgressBar } from '../publishing/progressBar.ts';
@@ -19,9 +20,10 @@ await runCommand(async () => {
   };
   const publish = isDryRun ? previewPublication : publishContent;
 
-  const plan = await withDatabase(readDatabaseUrl(process.env), (database) =>
-    withProgressBar((onProgress) => publish(database, { ...options, onProgress })),
-  );
+  const plan = await withDatabase(readDatabaseUrl(process.env), async (database) => {
+    await assertMigrated(database);
+    return withProgressBar((onProgress) => publish(database, { ...options, onProgress }));
+  });
   console.log(formatPlan(plan));
   if (isDryRun) console.log('Dry run: nothing was published.');
   else if (plan.hasChanges) console.log('Published.');

@@ -1,4 +1,4 @@
-import { type CatalogueRecords, getMediaFileName, type Tour } from '@ambavi/contract';
+import { getMediaFileName, type Tour } from '@ambavi/contract';
 
 import { formatPackKey } from './draft.ts';
 import type { ResolvedDraft } from './resolveDraft.ts';
@@ -7,9 +7,11 @@ import type { ResolvedDraft } from './resolveDraft.ts';
 function findSharedProductIds(tours: Tour[]): string[] {
   return tours.flatMap((tour) => {
     const first = tours.find(({ productId }) => productId === tour.productId);
-    return first && first !== tour
-      ? [`tours "${first.id}" and "${tour.id}" share productId "${tour.productId}"`]
-      : [];
+    if (!first || first === tour) return [];
+    const problem = `tours "${first.id}" and "${tour.id}" share productId "${tour.productId}"`;
+    return tour.isWithdrawn
+      ? [`${problem}, which stays with "${tour.id}" although its file was removed or renamed`]
+      : [problem];
   });
 }
 
@@ -53,12 +55,4 @@ export function checkInvariants(resolved: ResolvedDraft): void {
     ...findUnreachablePackAudio(resolved),
   ];
   if (problems.length > 0) throw new Error(['Invalid publication:', ...problems].join('\n  '));
-}
-
-/** Returns the tours whose buyers' receipts would no longer match. */
-export function findProductChanges(published: CatalogueRecords, next: CatalogueRecords): string[] {
-  const productIdByTourId = new Map(next.tours.map((tour) => [tour.id, tour.productId]));
-  return published.tours
-    .filter((tour) => productIdByTourId.get(tour.id) !== tour.productId)
-    .map((tour) => tour.id);
 }

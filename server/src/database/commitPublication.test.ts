@@ -172,6 +172,15 @@ describe('invariants', () => {
     );
   });
 
+  it('explains why a published tour cannot be renamed', async () => {
+    await commitPublication(database, createDraft());
+    const tours = createDraft().tours.map((tour) => ({ ...tour, id: `new-${tour.id}` }));
+
+    await expect(planPublication(database, createDraft({ tours }))).rejects.toThrow(
+      'which stays with "old-town" although its file was removed or renamed',
+    );
+  });
+
   it('refuses a free sight that uses paid audio', async () => {
     const sights = [createSight('narikala'), createSight('park', 'narikala narration')];
 

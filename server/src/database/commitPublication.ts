@@ -72,7 +72,7 @@ function getPublicationTime(cursor: string | null): Date {
   return new Date(Math.max(Date.now(), cursor ? Date.parse(cursor) + 1 : 0));
 }
 
-function refuseWithdrawal({ withdrawnTourIds, productChangeTourIds }: PublicationPlan): void {
+function assertNoWithdrawal({ withdrawnTourIds, productChangeTourIds }: PublicationPlan): void {
   const consequences = [
     ...withdrawnTourIds.map((id) => `withdraw tour "${id}"`),
     ...productChangeTourIds.map((id) => `change the productId of tour "${id}"`),
@@ -98,7 +98,7 @@ export function commitPublication(
     const resolved = resolveDraft(state, draft, publishedAt);
     const plan = createPlan(state, resolved);
     if (!plan.hasChanges) return { ...plan, cursor };
-    if (!allowWithdrawal) refuseWithdrawal(plan);
+    if (!allowWithdrawal) assertNoWithdrawal(plan);
 
     await transaction.insert(publicationsTable).values({ publishedAt });
     await upsertRecords(transaction, listChangedRows(plan, resolved, publishedAt));

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { RECORD_TYPES, type RecordType } from '@ambavi/contract';
+import { type CatalogueRecords, RECORD_TYPES, type RecordType } from '@ambavi/contract';
 
-import { checkInvariants, findProductChanges } from './checkInvariants.ts';
+import { checkInvariants } from './checkInvariants.ts';
 import type { Database } from './connection.ts';
 import { formatPackKey, type PackKey, type PublicationDraft } from './draft.ts';
 import {
@@ -46,6 +46,14 @@ function findPackVersionChanges(
       return { ...key, previousVersion: versionByKey.get(formatPackKey(key)) ?? 0, version };
     })
     .filter((change) => change.version > change.previousVersion);
+}
+
+/** Returns the tours whose buyers' receipts would no longer match. */
+function findProductChanges(published: CatalogueRecords, next: CatalogueRecords): string[] {
+  const productIdByTourId = new Map(next.tours.map((tour) => [tour.id, tour.productId]));
+  return published.tours
+    .filter((tour) => productIdByTourId.get(tour.id) !== tour.productId)
+    .map((tour) => tour.id);
 }
 
 export function createPlan(state: PublishedState, resolved: ResolvedDraft): PublicationPlan {

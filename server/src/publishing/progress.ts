@@ -1,5 +1,5 @@
 interface Progress {
-  /** For example `Images`, `Audio` or `Tiles of tbilisi`. */
+  /** For example `Images`, `Audio` or `Map of tbilisi`. */
   label: string;
   completedCount: number;
   totalCount: number;

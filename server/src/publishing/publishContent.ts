@@ -30,17 +30,20 @@ interface ScopedPublication extends PublicationResult {
 
 type ScopeSelector = (content: Content) => BuildScope | null;
 
-async function prepareRouter(roadsPath: string | null, directory: string): Promise<Router | null> {
+async function prepareRouter(
+  roadsPath: string | null,
+  mediaDirectory: string,
+): Promise<Router | null> {
   if (!roadsPath) return null;
-  await buildRouteGraph(roadsPath, directory);
-  return createRouter(directory);
+  await buildRouteGraph(roadsPath, mediaDirectory);
+  return createRouter(mediaDirectory);
 }
 
 /** Runs under the publisher lock, so that a waiting publish never commits older content. */
 async function prepareDraft(
   database: Database,
   options: PublishOptions,
-  { selectScope, graphDirectory }: { selectScope: ScopeSelector; graphDirectory: string },
+  { selectScope, graphMediaDirectory }: { selectScope: ScopeSelector; graphMediaDirectory: string },
 ): Promise<Awaited<ReturnType<typeof buildDraft>> & { content: Content }> {
   const { mediaDirectory, onProgress = () => {} } = options;
   const { content, sourceData, errors } = await checkContent(options);
@@ -49,7 +52,7 @@ async function prepareDraft(
   const built = await buildDraft(context, {
     scope: selectScope(content),
     published: await readPublishedCatalogue(database),
-    loadRouter: () => prepareRouter(sourceData.roadsPath, graphDirectory),
+    loadRouter: () => prepareRouter(sourceData.roadsPath, graphMediaDirectory),
   });
   return { ...built, content };
 }
@@ -64,7 +67,7 @@ export function publishScope(
   return withPublisherLock(database, async () => {
     const { draft, ...outcome } = await prepareDraft(database, options, {
       selectScope,
-      graphDirectory: mediaDirectory,
+      graphMediaDirectory: mediaDirectory,
     });
     return { ...(await commitPublication(database, draft, { allowWithdrawal })), ...outcome };
   });
@@ -86,14 +89,14 @@ export function previewPublication(
   database: Database,
   options: PublishOptions,
 ): Promise<PublicationPlan> {
-  const graphDirectory = path.join(
+  const graphMediaDirectory = path.join(
     getMediaLayout(options.mediaDirectory).cacheDirectory,
     'dry-run',
   );
   return withPublisherLock(database, async () => {
     const { draft } = await prepareDraft(database, options, {
       selectScope: () => null,
-      graphDirectory,
+      graphMediaDirectory,
     });
     return planPublication(database, draft);
   });

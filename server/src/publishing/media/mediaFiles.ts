@@ -24,7 +24,7 @@ export async function saveFile(file: string, data: Uint8Array | string): Promise
   await writeFileAtomic(file, typeof data === 'string' ? data : Buffer.from(data));
 }
 
-/** An existing file is left alone, because its ETag derives from its modification time. */
+/** An existing file is not rewritten: its name is its hash, so it holds the same bytes. */
 export async function storeMediaFile(
   layout: MediaLayout,
   bytes: Uint8Array,
