@@ -56,12 +56,15 @@ function toRoute(reply: unknown): RouteResponse {
   };
 }
 
+// Imported on demand, because the native module exists only for Linux and Apple Silicon, and once,
+// because every `import()` waits for the TypeScript loader's thread.
+let valhallaImport: Promise<{ Actor: typeof Actor }> | undefined;
+
 export function createRouter(mediaDirectory: string): Router {
   let loaded: { graphDirectory: string; actor: Actor } | undefined;
 
   async function getActor(graphDirectory: string): Promise<Actor> {
-    // Imported on demand: the native module exists only for Linux and Apple Silicon.
-    const valhalla = await import('@valhallajs/valhallajs');
+    const valhalla = await (valhallaImport ??= import('@valhallajs/valhallajs'));
     if (loaded?.graphDirectory !== graphDirectory) {
       loaded = { graphDirectory, actor: new valhalla.Actor(createValhallaConfig(graphDirectory)) };
     }
