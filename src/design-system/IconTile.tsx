@@ -2,13 +2,28 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import type { ColorName } from './tokens';
+
+const BACKGROUNDS = {
+  muted: 'bg-control',
+  body: 'bg-selected/70',
+  position: 'bg-position/15',
+  warning: 'bg-warning/15',
+  error: 'bg-error/15',
+};
+
+interface IconTileProps {
+  icon: IconName;
+  /** The icon's colour, which also tints the tile. */
+  color?: keyof typeof BACKGROUNDS;
+}
 
 /** Stands where a row's thumbnail would, for a record without an image. */
-export function IconTile({ icon, color }: { icon: IconName; color?: ColorName }): ReactElement {
+export function IconTile({ icon, color = 'muted' }: IconTileProps): ReactElement {
   return (
-    <View className="h-14 w-14 items-center justify-center rounded-thumbnail bg-control">
-      <Icon name={icon} size={22} color={color ?? 'muted'} />
+    <View
+      className={`h-14 w-14 items-center justify-center rounded-thumbnail ${BACKGROUNDS[color]}`}
+    >
+      <Icon name={icon} size={22} color={color} />
     </View>
   );
 }

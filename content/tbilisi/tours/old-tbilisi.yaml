@@ -14,11 +14,11 @@ travelMode: walk
 productId: ge.ambavi.tour.old_tbilisi
 illustration: abanotubani
 photos:
-  - file: abanotubani-1.jpg
-    author: Marcin Konsek
-    licence: CC BY-SA 4.0
-    sourceUrl: https://commons.wikimedia.org/wiki/File:2014_Tbilisi,_%C5%81a%C5%BAnie_siarkowe_w_Abanotubani_(12).jpg
-    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/2014_Tbilisi,_%C5%81a%C5%BAnie_siarkowe_w_Abanotubani_(12).jpg?width=1600
+  - file: narikala-2.jpg
+    author: Simon
+    licence: CC BY-SA 2.0
+    sourceUrl: https://commons.wikimedia.org/wiki/File:Abanotubani_and_Narikala_fortress,_Tbilisi._2011.jpg
+    downloadUrl: https://commons.wikimedia.org/wiki/Special:FilePath/Abanotubani_and_Narikala_fortress,_Tbilisi._2011.jpg?width=1600
 stopIds:
   - gabriadze-clock-tower
   - anchiskhati

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import type { Place } from '@ambavi/contract';
 
 import { useCatalogueText } from '@/components/common/CatalogueText';
-import { PLACE_ICONS } from '@/components/map/pins';
-import { AppText, Icon, IconTile, Row } from '@/design-system';
+import { AppText, Icon, Row } from '@/design-system';
 import { getEventDates } from '@/domain/events';
 import { useTranslator } from '@/hooks/useTranslator';
 import { joinParts } from '@/i18n/formatters';
+
+import { PlaceTile } from './PlaceTile';
 
 interface PlaceRowProps {
   place: Place;
@@ -22,7 +23,7 @@ export function PlaceRow({ place, locationText }: PlaceRowProps): ReactElement {
   const dates = getEventDates(place);
   return (
     <Row
-      leading={<IconTile icon={PLACE_ICONS[place.category]} color={dates ? 'warning' : 'body'} />}
+      leading={<PlaceTile category={place.category} />}
       title={renderText(place.name)}
       caption={joinParts(t(`places.${place.category}`), place.hoursText, locationText)}
       trailing={<Icon name="chevron-right" size={18} color="muted" />}
