@@ -12,11 +12,11 @@ const CACHE_LIFETIME_S = 3600;
 
 async function exportPreview(outputDirectory: string, signal: AbortSignal): Promise<void> {
   const flags = ['--platform', 'web', '--max-workers', '2', '--output-dir', outputDirectory];
-  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'export', ...flags, 'dev/browser'], {
+  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'export', ...flags], {
+    // NativeWind resolves the app's configuration from the working directory.
+    cwd: 'dev/browser',
     env: {
       ...process.env,
-      // NativeWind reads app.config.ts, which requires this. Each page is given the real address.
-      EXPO_PUBLIC_API_URL: 'https://api.invalid',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
