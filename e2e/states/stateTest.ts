@@ -7,37 +7,12 @@ import { translators } from '@/i18n/translator';
 import { launchApp, waitForCatalogue } from '../support/preview';
 import type { ScreenState } from './screenState';
 import { createMessagePattern } from './steps';
-
-const IDLE_DURATION_MS = 300;
-/** A skeleton or a playing track never stops changing the document. */
-const IDLE_TIMEOUT_MS = 3000;
+import { waitUntilIdle } from './waitUntilIdle';
 
 function deleteAppData(): void {
   localStorage.clear();
   sessionStorage.clear();
   indexedDB.deleteDatabase('ambavi');
-}
-
-/** Waits until the animations have ended and the images in the viewport have loaded. */
-async function waitUntilIdle(page: Page): Promise<void> {
-  await page.evaluate(
-    ([durationMs, timeoutMs]) =>
-      new Promise((resolve) => {
-        let idleTimeout = setTimeout(resolve, durationMs);
-        setTimeout(resolve, timeoutMs);
-        new MutationObserver(() => {
-          clearTimeout(idleTimeout);
-          idleTimeout = setTimeout(resolve, durationMs);
-        }).observe(document.body, { attributes: true, childList: true, subtree: true });
-      }),
-    [IDLE_DURATION_MS, IDLE_TIMEOUT_MS],
-  );
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => {
-      const { top, left, width } = image.getBoundingClientRect();
-      return image.complete || width === 0 || top > innerHeight || left > innerWidth;
-    }),
-  );
 }
 
 /** `showState` launches a fresh install in a page that all of a worker's tests share. */

@@ -6,6 +6,7 @@ import type { Switches } from '../../dev/simulation/switches';
 import { findText, readTour, setSwitches } from '../support/preview';
 import { STOPS, TOUR } from '../support/records';
 import type { Step } from './screenState';
+import { waitUntilIdle } from './waitUntilIdle';
 
 export const TRIP_ID = 'sample';
 
@@ -21,11 +22,13 @@ export function createMessagePattern({ t }: Translator, key: MessageKey): RegExp
 
 /** Presses the last match, because a sheet follows its screen in the document. */
 export function press(key: MessageKey, role: 'button' | 'checkbox' = 'button'): Step {
-  return (page, translator) =>
-    page
-      .getByRole(role, { name: createMessagePattern(translator, key) })
-      .last()
-      .click();
+  return async (page, translator) => {
+    const control = page.getByRole(role, { name: createMessagePattern(translator, key) }).last();
+    await control.waitFor();
+    // A click during a sheet's animation scrolls the sheet's clipped container.
+    await waitUntilIdle(page);
+    await control.click();
+  };
 }
 
 export function typeText(role: 'textbox' | 'searchbox', text: string): Step {

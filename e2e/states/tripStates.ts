@@ -78,8 +78,8 @@ export const TRIP_STATES: ScreenState[] = [
   },
   {
     name: 'trip-day-map',
-    route: `${TRIP_ROUTE}/map`,
-    steps: [addTrip],
+    route: TRIP_ROUTE,
+    steps: [addTrip, press('destination.openMap')],
     expectedMessage: 'trips.showWholeDay',
   },
   {
