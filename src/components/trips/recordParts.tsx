@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Thumbnail } from '@/components/common/Thumbnail';
-import { createPlacePin, createSightPin, type Pin, PLACE_ICONS } from '@/components/map/pins';
-import { IconTile } from '@/design-system';
+import { createPlacePin, createSightPin, type Pin } from '@/components/map/pins';
+import { PlaceTile } from '@/components/places/PlaceTile';
 import { isSight, type StopRecord } from '@/domain/trips/stops';
 import { joinParts } from '@/i18n/formatters';
 import type { Translator } from '@/i18n/translator';
 
 export function RecordThumbnail({ record }: { record: StopRecord }): ReactElement {
   if (isSight(record)) return <Thumbnail images={record.images} />;
-  return <IconTile icon={PLACE_ICONS[record.category]} />;
+  return <PlaceTile category={record.category} />;
 }
 
 /** Returns the kind of sight or place, with an event's dates. */
