@@ -33,8 +33,8 @@ it.each(LANGUAGES)('describes every sight in %s', (lang) => {
   expect(sights.filter(({ description }) => !description[lang]).map(({ id }) => id)).toEqual([]);
 });
 
-it('has audio for at least 95 % of sights', () => {
-  const sightsWithAudio = sights.filter(({ audio }) => LANGUAGES.some((lang) => audio[lang]));
+it.each(LANGUAGES)('has audio in %s for at least 95 in 100 sights', (lang) => {
+  const sightsWithAudio = sights.filter(({ audio }) => audio[lang]);
 
   expect(sightsWithAudio.length / sights.length).toBeGreaterThanOrEqual(0.95);
 });

@@ -18,7 +18,7 @@ export interface Coverage {
 export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 17;
 /** A 512 px tile is shown at 256 points. */
-export const TILE_SIZE_PT = 256;
+const TILE_SIZE_PT = 256;
 /** How far from a sight or route the two highest zooms reach. It doubles with each lower zoom. */
 const DETAIL_RADIUS_M = 150;
 /** Nobody follows a road between towns at street zoom. Its stops still get every zoom. */
