@@ -19,7 +19,7 @@ export const about = defineMessages({
     privacyNetwork:
       'Our server sees your IP address, as any website does. Online maps come from Apple or Google, who see which area you view.',
     creditsTitle: 'Credits',
-    openStreetMap: 'Maps, routes and coordinates © OpenStreetMap contributors, ODbL',
+    openStreetMap: 'Maps, routes and coordinates ©\u00A0OpenStreetMap contributors, ODbL',
     protomaps: 'The basemap behind the offline maps',
     font: 'Font, SIL Open Font License 1.1',
     icons: 'Icons, MIT License',
@@ -27,6 +27,7 @@ export const about = defineMessages({
     photos: 'Photo credits',
     photoCount: { one: '{{count}} photo', other: '{{count}} photos' },
     photosNote: 'Photos are resized, and may be cropped. Tap one to see its source and licence.',
+    noPhotosTitle: 'No photos to credit',
     noPhotos: 'Every picture in the guide is an illustration for now.',
     libraries: 'Open-source libraries',
     libraryCount: { one: '{{count}} library', other: '{{count}} libraries' },
@@ -49,7 +50,7 @@ export const about = defineMessages({
     privacyNetwork:
       'Наш сервер, как любой сайт, видит ваш IP-адрес. Онлайн-карты загружаются у Apple или Google, и им видно, какой район вы смотрите.',
     creditsTitle: 'Источники',
-    openStreetMap: 'Карты, маршруты и координаты © участники OpenStreetMap, ODbL',
+    openStreetMap: 'Карты, маршруты и координаты ©\u00A0участники OpenStreetMap, ODbL',
     protomaps: 'Основа офлайн-карт',
     font: 'Шрифт, SIL Open Font License 1.1',
     icons: 'Значки, лицензия MIT',
@@ -62,7 +63,8 @@ export const about = defineMessages({
     },
     photosNote:
       'Фотографии уменьшены и могут быть обрезаны. Нажмите, чтобы открыть источник и лицензию.',
-    noPhotos: 'Пока все изображения в путеводителе — иллюстрации.',
+    noPhotosTitle: 'Фотографий пока нет',
+    noPhotos: 'Все изображения в путеводителе — иллюстрации.',
     libraries: 'Открытые библиотеки',
     libraryCount: {
       one: '{{count}} библиотека',
@@ -88,7 +90,7 @@ export const about = defineMessages({
     privacyNetwork:
       'ჩვენი სერვერი, როგორც ნებისმიერი საიტი, თქვენს IP-მისამართს ხედავს. ონლაინრუკები Apple-იდან ან Google-იდან იტვირთება და ისინი ხედავენ, რომელ არეს ათვალიერებთ.',
     creditsTitle: 'წყაროები',
-    openStreetMap: 'რუკები, მარშრუტები და კოორდინატები © OpenStreetMap-ის მონაწილეები, ODbL',
+    openStreetMap: 'რუკები, მარშრუტები და კოორდინატები ©\u00A0OpenStreetMap-ის მონაწილეები, ODbL',
     protomaps: 'ოფლაინრუკების საფუძველი',
     font: 'შრიფტი, SIL Open Font License 1.1',
     icons: 'ხატულები, MIT ლიცენზია',
@@ -97,7 +99,8 @@ export const about = defineMessages({
     photoCount: '{{count}} ფოტო',
     photosNote:
       'ფოტოები შემცირებულია და შესაძლოა ჩამოჭრილიც იყოს. წყაროსა და ლიცენზიის სანახავად შეეხეთ ფოტოს.',
-    noPhotos: 'გზამკვლევში ჯერჯერობით ყველა სურათი ილუსტრაციაა.',
+    noPhotosTitle: 'ფოტოები ჯერ არ არის',
+    noPhotos: 'გზამკვლევში ყველა სურათი ილუსტრაციაა.',
     libraries: 'ღია კოდის ბიბლიოთეკები',
     libraryCount: '{{count}} ბიბლიოთეკა',
   },

@@ -23,7 +23,7 @@ export const home = defineMessages({
   },
   ka: {
     title: 'საქართველო',
-    searchPrompt: 'ადგილები, ტურები, კაფეები',
+    searchPrompt: 'ადგილები და ტურები',
     myDownloads: 'ჩამოტვირთვები',
     myTrips: 'ჩემი გეგმები',
     destinations: 'მიმართულებები',

@@ -23,8 +23,8 @@ export const purchase = defineMessages({
   },
   ru: {
     title: 'Покупка экскурсии',
-    autoPlayBenefit: 'Рассказ начинается, когда вы подходите',
-    offlineBenefit: 'Карта и аудио работают без связи',
+    autoPlayBenefit: 'Рассказы включаются сами',
+    offlineBenefit: 'Карта и аудио без интернета',
     languageBenefit: 'Один платёж за все языки',
     price: 'Цена',
     priceUnavailable: 'Магазин пока не сообщил цену.',

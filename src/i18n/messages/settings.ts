@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const settings = defineMessages({
   en: {
+    title: 'Settings',
     languageNote: 'For texts and audio. Audio is downloaded for each language separately.',
     touring: 'On a tour',
     autoPlayNote: 'Start each story as you arrive',
@@ -19,12 +20,13 @@ export const settings = defineMessages({
     aboutNote: 'Credits, licences and privacy',
   },
   ru: {
+    title: 'Настройки',
     languageNote: 'Для текстов и аудио. Аудио скачивается для каждого языка отдельно.',
     touring: 'На экскурсии',
     autoPlayNote: 'Включать рассказ, когда вы подходите',
     autoPlayNeedsLocation: 'Нужна точная геопозиция',
     radius: 'Радиус автозапуска',
-    radiusNote: 'На каком расстоянии начинается рассказ. У некоторых мест свой радиус.',
+    radiusNote: 'Как близко нужно подойти. У\u00A0некоторых мест свой радиус.',
     location: 'Геопозиция',
     locationGranted: 'Разрешена',
     openSystemSettings: 'Открыть настройки телефона',
@@ -36,6 +38,7 @@ export const settings = defineMessages({
     aboutNote: 'Авторы, лицензии и конфиденциальность',
   },
   ka: {
+    title: 'პარამეტრები',
     languageNote: 'ტექსტებისა და აუდიოსთვის. აუდიო თითოეული ენისთვის ცალკე იტვირთება.',
     touring: 'ტურის დროს',
     autoPlayNote: 'ამბავი მისვლისთანავე ჩაირთოს',
