@@ -17,27 +17,36 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** Opaque, so that it is legible over a map too. */
+/** Opaque, so that it is legible over a map too. A long action label wraps below the message. */
 export function Banner({ icon, message, tone = 'warning', action }: BannerProps): ReactElement {
   const { className, color } = TONES[tone];
   return (
     <View className="overflow-hidden rounded-card bg-background">
-      <View className={`min-h-11 flex-row items-center gap-2.5 px-3.5 ${className}`}>
-        <Icon name={icon} size={18} color={color} />
-        <AppText variant="caption" color={color} aria-live="polite" className="flex-1 py-2.5">
-          {message}
-        </AppText>
-        {action && (
-          <Pressable
-            role="button"
-            onPress={action.onPress}
-            className="min-h-11 min-w-11 max-w-[40%] items-end justify-center active:opacity-60"
+      <View className={`flex-row gap-2.5 px-3.5 ${className}`}>
+        <View className="h-11 justify-center">
+          <Icon name={icon} size={18} color={color} />
+        </View>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-[13px]">
+          <AppText
+            variant="caption"
+            color={color}
+            aria-live="polite"
+            className="shrink grow basis-[156px]"
           >
-            <AppText variant="caption" weight="semibold" color="text" className="text-right">
-              {action.label}
-            </AppText>
-          </Pressable>
-        )}
+            {message}
+          </AppText>
+          {action && (
+            <Pressable
+              role="button"
+              onPress={action.onPress}
+              className="-my-[13px] min-h-11 min-w-11 max-w-full justify-center py-[13px] active:opacity-60"
+            >
+              <AppText variant="caption" weight="semibold" color="text">
+                {action.label}
+              </AppText>
+            </Pressable>
+          )}
+        </View>
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ export function Fade({ isPartial = false }: { isPartial?: boolean }): ReactEleme
   return (
     <LinearGradient
       colors={[colors.clear, colors.scrim, isPartial ? colors.scrim : colors.background]}
-      locations={[0.55, 0.9, 1]}
+      locations={isPartial ? [0.5, 0.88, 1] : [0.5, 0.84, 1]}
       style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
     />
   );

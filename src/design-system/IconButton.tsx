@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 
-const BACKGROUNDS = { control: 'bg-control', overlay: 'bg-background/75', plain: '' };
+const BACKGROUNDS = { control: 'bg-control', overlay: 'bg-background/90', plain: '' };
 
 interface IconButtonProps {
   icon: IconName;

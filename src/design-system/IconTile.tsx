@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const BACKGROUNDS = {
   muted: 'bg-control',
@@ -19,9 +20,10 @@ interface IconTileProps {
 
 /** Stands where a row's thumbnail would, for a record without an image. */
 export function IconTile({ icon, color = 'muted' }: IconTileProps): ReactElement {
+  const sizeClassName = useIsNarrowWindow() ? 'h-11 w-11' : 'h-14 w-14';
   return (
     <View
-      className={`h-14 w-14 items-center justify-center rounded-thumbnail ${BACKGROUNDS[color]}`}
+      className={`${sizeClassName} items-center justify-center rounded-thumbnail ${BACKGROUNDS[color]}`}
     >
       <Icon name={icon} size={22} color={color} />
     </View>

@@ -22,3 +22,4 @@ export { Title } from './Title';
 export { showToast, ToastHost } from './Toast';
 export { Toggle } from './Toggle';
 export { colors, SCREEN_MARGIN } from './tokens';
+export { useIsNarrowWindow } from './useIsNarrowWindow';

@@ -27,7 +27,7 @@ export function DriverCardRow({ name }: { name: LocalizedText }): ReactElement |
             <AppText variant="heading" color="accent">
               {translators.ka.t('sight.driverRequest')}
             </AppText>
-            <Title text={name.ka} />
+            <Title isLarge text={name.ka} />
           </View>
           <AppText variant="caption">{`${t('sight.driverRequest')} ${localize(name)}`}</AppText>
         </Sheet>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { CatalogueImage } from '@ambavi/contract';
 
-import { IconTile } from '@/design-system';
+import { IconTile, useIsNarrowWindow } from '@/design-system';
 
 import { CataloguePicture } from './CataloguePicture';
 
@@ -15,9 +15,10 @@ interface ThumbnailProps {
 
 /** The picture at the start of a row: the first of a record's `images`. */
 export function Thumbnail({ images, size = 'regular' }: ThumbnailProps): ReactElement {
+  const sizeClassName = SIZES[useIsNarrowWindow() ? 'small' : size];
   const [image] = images;
   if (!image) return <IconTile icon="image" />;
   return (
-    <CataloguePicture url={image.thumbnailUrl} className={`rounded-thumbnail ${SIZES[size]}`} />
+    <CataloguePicture url={image.thumbnailUrl} className={`rounded-thumbnail ${sizeClassName}`} />
   );
 }

@@ -13,16 +13,11 @@ export function VisitActions({ refType, refId }: ItemRef): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <Button
-        icon="plus"
-        label={t('common.addToTrip')}
-        className="grow"
-        onPress={() => setIsAdding(true)}
-      />
+      <Button icon="plus" label={t('common.addToTrip')} isInRow onPress={() => setIsAdding(true)} />
       <Button
         icon="corner-up-right"
         label={t('common.directions')}
-        className="grow"
+        isInRow
         onPress={() => router.push(`/map?${refType}Id=${refId}`)}
       />
       {isAdding && (

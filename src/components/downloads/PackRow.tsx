@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/common/Thumbnail';
-import { AppText, ProgressBar, Row } from '@/design-system';
+import { AppText, ProgressBar, Row, useIsNarrowWindow } from '@/design-system';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import type { PackRef } from '@/domain/packs';
 import { getProgressPercent } from '@/domain/packsStatus';
@@ -16,9 +16,6 @@ import { PackActions } from './PackActions';
 import { formatPackSize, getPackOwner, getStateAppearance, hasProgress } from './packDescription';
 import { PackNextStep } from './PackNextStep';
 
-/** Below this width, two buttons side by side leave too little room for a long word. */
-const MIN_WIDTH_FOR_BUTTON_ROW = 360;
-
 export function PackRow({ packRef }: { packRef: PackRef }): ReactElement {
   const translator = useTranslator();
   const status = usePackStatus(packRef);
@@ -27,8 +24,7 @@ export function PackRow({ packRef }: { packRef: PackRef }): ReactElement {
   const languageName = LANGUAGE_NAMES[packRef.lang];
   const isStateInSectionTitle =
     status.state === 'done' || (status.state === 'none' && status.isPublished);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BUTTON_ROW;
+  const isNarrow = useIsNarrowWindow();
   const ownerPath = packRef.packType === 'tour' ? 'tours' : 'destinations';
   return (
     <View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/design-system';
 import { getWaitReason } from '@/domain/packsStatus';
@@ -16,6 +17,13 @@ export function WaitBanner(): ReactElement | null {
     .map((transfer) => getWaitReason({ connectionType, wifiOnly }, transfer.allowsAnyNetwork));
   if (waitReasons.length === 0) return null;
   const waitReason = waitReasons.find(Boolean);
-  if (!waitReason) return <Banner icon="info" tone="info" message={t('downloads.keepOpen')} />;
-  return <Banner icon="wifi-off" message={t(`downloads.${waitReason}Banner`)} />;
+  return (
+    <View className="pb-2">
+      {waitReason ? (
+        <Banner icon="wifi-off" message={t(`downloads.${waitReason}Banner`)} />
+      ) : (
+        <Banner icon="info" tone="info" message={t('downloads.keepOpen')} />
+      )}
+    </View>
+  );
 }

@@ -76,13 +76,13 @@ export function HomeScreen(): ReactElement {
             <Button
               icon="download"
               label={t('home.myDownloads')}
-              className="grow"
+              isInRow
               onPress={() => router.navigate('/downloads')}
             />
             <Button
               icon="calendar"
               label={t('home.myTrips')}
-              className="grow"
+              isInRow
               onPress={() => router.navigate('/trips')}
             />
           </View>

@@ -40,7 +40,7 @@ export function HeroScrollView({ images, title, ...props }: HeroScrollViewProps)
     <>
       <View
         pointerEvents="box-none"
-        className={`absolute inset-x-0 top-0 z-10 flex-row items-center justify-between gap-3 px-3 ${isTitleHidden ? 'bg-background' : ''}`}
+        className={`absolute inset-x-0 top-0 z-10 flex-row items-center justify-between gap-3 px-3 ${isTitleHidden ? 'border-b border-border bg-background' : ''}`}
         style={{ paddingTop: insets.top, minHeight: insets.top + BAR_HEIGHT_PT }}
       >
         <BackButton isOverlay />

@@ -98,7 +98,7 @@ export function DestinationMap({
   const refitCamera = useEffectEvent(() => {
     if (fittedCoordinatesRef.current) fitCoordinates(fittedCoordinatesRef.current);
   });
-  useEffect(() => refitCamera(), [viewport.height, padding.bottom]);
+  useEffect(() => refitCamera(), [viewport.height, padding.top, padding.bottom]);
 
   useImperativeHandle(ref, () => ({
     fit: fitCoordinates,

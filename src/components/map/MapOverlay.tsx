@@ -6,6 +6,7 @@ interface MapOverlayProps {
   topLeft: ReactNode;
   topRight?: ReactNode;
   banners?: ReactNode;
+  onBannersHeightChange?: (height: number) => void;
   /** Round buttons, stacked in the bottom right corner above `bottomInset`. */
   buttons: ReactNode;
   bottomInset: number;
@@ -24,7 +25,12 @@ export function MapOverlay(props: MapOverlayProps): ReactElement {
         {props.topLeft}
         {props.topRight}
       </View>
-      {props.banners}
+      <View
+        className="gap-2"
+        onLayout={({ nativeEvent }) => props.onBannersHeightChange?.(nativeEvent.layout.height)}
+      >
+        {props.banners}
+      </View>
       <View className="mt-auto gap-2 self-end">{props.buttons}</View>
     </View>
   );

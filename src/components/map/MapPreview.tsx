@@ -3,7 +3,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Coordinate, Destination } from '@ambavi/contract';
 
-import { AppText, Icon, SCREEN_MARGIN } from '@/design-system';
+import { AppText, Icon, SCREEN_MARGIN, useIsNarrowWindow } from '@/design-system';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { DestinationMap } from './DestinationMap';
@@ -31,6 +31,7 @@ export function MapPreview({
 }: MapPreviewProps): ReactElement {
   const { t } = useTranslator();
   const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const isNarrow = useIsNarrowWindow();
   const cameraKey = coordinates
     .map(({ lat, lng }) => `${lat},${lng}`)
     .sort()
@@ -51,14 +52,17 @@ export function MapPreview({
       {onPress && (
         <Pressable
           role="button"
+          aria-label={t('destination.openMap')}
           onPress={onPress}
           className="flex-1 items-end p-2 active:bg-background/30"
         >
-          <View className="flex-row items-center gap-1.5 rounded-full bg-background/80 px-3 py-1.5">
+          <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-background/90 px-2.5">
             <Icon name="maximize-2" size={13} />
-            <AppText variant="caption" weight="semibold" color="text">
-              {t('destination.openMap')}
-            </AppText>
+            {!isNarrow && (
+              <AppText variant="caption" weight="semibold" color="text">
+                {t('destination.openMap')}
+              </AppText>
+            )}
           </View>
         </Pressable>
       )}

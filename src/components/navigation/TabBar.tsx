@@ -46,7 +46,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         className="min-h-14 flex-1 items-center justify-center gap-1 active:opacity-60"
       >
         <Icon name={icon} size={22} color={color} />
-        <AppText variant="micro" color={color} maxFontSizeMultiplier={1}>
+        <AppText
+          variant="micro"
+          color={color}
+          maxFontSizeMultiplier={1}
+          style={{ letterSpacing: -0.3 }}
+        >
           {label}
         </AppText>
       </Pressable>

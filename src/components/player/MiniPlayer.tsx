@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useCatalogueText } from '@/components/common/CatalogueText';
 import { Thumbnail } from '@/components/common/Thumbnail';
-import { IconButton, Row } from '@/design-system';
+import { IconButton, Row, useIsNarrowWindow } from '@/design-system';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLoadedSight } from '@/hooks/useLoadedSight';
@@ -33,14 +33,15 @@ export function MiniPlayer({ hiddenSightId, isAboveTabBar }: MiniPlayerProps): R
   const runningTour = useRunningTour();
   const openTourPlayer = useOpenTourPlayer();
   const hasQueue = useAppStore('player', (state) => state.queuedSightIds.length > 0);
+  const isNarrow = useIsNarrowWindow();
   if (!sight || sight.id === hiddenSightId) return null;
   const isTourStop = runningTour?.stopIds.includes(sight.id);
   return (
     <View
-      className={`mx-2.5 mt-1 rounded-card border border-border bg-player px-2 ${isAboveTabBar ? 'mb-5' : 'mb-2'}`}
+      className={`mx-2.5 mt-1 rounded-card border border-border bg-player px-2 ${isNarrow ? 'pl-4' : ''} ${isAboveTabBar ? 'mb-5' : 'mb-2'}`}
     >
       <Row
-        leading={<Thumbnail images={sight.images} size="small" />}
+        leading={!isNarrow && <Thumbnail images={sight.images} size="small" />}
         title={renderText(sight.name)}
         caption={caption}
         onPress={() => (isTourStop ? openTourPlayer() : router.navigate(`/sights/${sight.id}`))}
@@ -60,7 +61,7 @@ export function MiniPlayer({ hiddenSightId, isAboveTabBar }: MiniPlayerProps): R
           </>
         }
       />
-      <View className="-mb-px px-2">
+      <View className={`-mb-px pr-2 ${isNarrow ? '' : 'pl-2'}`}>
         <TrackProgress />
       </View>
     </View>

@@ -11,7 +11,7 @@ import { PlayButton } from '@/components/player/PlayButton';
 import { SeekButton } from '@/components/player/SeekButton';
 import { TrackProgress } from '@/components/player/TrackProgress';
 import { useTrackCaption } from '@/components/player/useTrackCaption';
-import { Icon, Row } from '@/design-system';
+import { Icon, Row, useIsNarrowWindow } from '@/design-system';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -27,10 +27,11 @@ const MIN_WIDTH_FOR_FORWARD_SEEK = 380;
 
 function StopCard(props: { sight: Sight; caption: string; actions?: ReactNode }): ReactElement {
   const renderText = useCatalogueText();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View>
       <Row
-        leading={<Thumbnail images={props.sight.images} />}
+        leading={!isNarrow && <Thumbnail images={props.sight.images} />}
         title={renderText(props.sight.name)}
         caption={props.caption}
         trailing={!props.actions && <Icon name="chevron-right" size={18} color="muted" />}

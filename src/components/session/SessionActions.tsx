@@ -27,14 +27,14 @@ export function SessionActions({ isComplete }: { isComplete: boolean }): ReactEl
       <Button
         icon="repeat"
         label={t('session.replay')}
-        className="grow"
+        isInRow
         isDisabled={!replayedSight?.audio[lang]}
         onPress={() => replayedSight && playback.play(replayedSight.id, 0)}
       />
       <Button
         icon="skip-forward"
         label={t('session.skip')}
-        className="grow"
+        isInRow
         isDisabled={isComplete}
         onPress={tourSession.skip}
       />

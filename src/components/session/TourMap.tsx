@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Coordinate, decodePolyline, type Destination, type Tour } from '@ambavi/contract';
@@ -23,6 +24,8 @@ import { MissingAudioBanner } from './MissingAudioBanner';
 import { TourPins } from './TourPins';
 
 const ROAD_ZOOM = 14;
+/** The route is fitted below the banners only as far as it keeps this height. */
+const MIN_ROUTE_HEIGHT_PT = 220;
 
 interface TourMapProps {
   tour: Tour;
@@ -33,12 +36,17 @@ interface TourMapProps {
 export function TourMap({ tour, destination, sheetHeight }: TourMapProps): ReactElement {
   const { t } = useTranslator();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const catalogue = useCatalogue();
   const mapRef = useRef<DestinationMapHandle>(null);
   const [isFollowing, setIsFollowing] = useState(false);
+  const [bannersHeight, setBannersHeight] = useState(0);
   const path = useMemo(() => decodePolyline(tour.polyline), [tour.polyline]);
   const coordinates = [...path, ...getTourStops(catalogue, tour)];
-  const padding = { top: insets.top + 84, bottom: sheetHeight + 40, horizontal: 40 };
+  const top = insets.top + 84;
+  const bottom = sheetHeight + 40;
+  const spareHeight = Math.max(0, height - top - bottom - MIN_ROUTE_HEIGHT_PT);
+  const padding = { top: top + Math.min(bannersHeight, spareHeight), bottom, horizontal: 40 };
   usePositionSampling();
 
   function followUser(position: Coordinate): void {
@@ -83,6 +91,7 @@ export function TourMap({ tour, destination, sheetHeight }: TourMapProps): React
             <StorageIssueBanner />
           </>
         }
+        onBannersHeightChange={setBannersHeight}
         buttons={
           <>
             <IconButton

@@ -6,7 +6,7 @@ import { Thumbnail } from '@/components/common/Thumbnail';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SCREEN_CONTENT_STYLE } from '@/components/layout/ScreenScrollView';
-import { AppText, Icon, Row } from '@/design-system';
+import { AppText, EmptyState, Icon, Row } from '@/design-system';
 import { listCreditedPhotos } from '@/domain/photoCredits';
 import { useApp } from '@/hooks/useApp';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -26,9 +26,18 @@ export function PhotoCreditsScreen(): ReactElement {
         keyExtractor={({ credit }) => credit.sourceUrl}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         ListHeaderComponent={
-          <AppText variant="caption" className="pb-2">
-            {t(photos.length > 0 ? 'about.photosNote' : 'about.noPhotos')}
-          </AppText>
+          photos.length > 0 ? (
+            <AppText variant="caption" className="pb-2">
+              {t('about.photosNote')}
+            </AppText>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            picture="mountains"
+            title={t('about.noPhotosTitle')}
+            body={t('about.noPhotos')}
+          />
         }
         renderItem={({ item: { subject, image, credit } }) => (
           <Row

@@ -61,7 +61,7 @@ export function SettingsScreen(): ReactElement {
   const { usedBytes } = useStorageUsage();
   return (
     <Screen isInTabs>
-      <ScreenHeader title={t('tabs.settings')} />
+      <ScreenHeader title={t('settings.title')} />
       <ScreenScrollView>
         <LanguageSettings />
         <SectionTitle title={t('settings.touring')} />

@@ -31,19 +31,19 @@ export function DayTotals({ legs, action }: { legs: Leg[]; action?: ReactNode })
   const translator = useTranslator();
   const { heading, caption } = describeLegs(legs, translator);
   return (
-    <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText variant="heading" color="accent" className="max-w-full">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="max-w-full">
+        <AppText variant="heading" color="accent">
           {heading}
         </AppText>
-        {action}
+        {caption !== '' && <AppText variant="caption">{caption}</AppText>}
+        {sumLegs(legs).isApproximate && (
+          <AppText variant="caption" color="warning">
+            {translator.t('common.approximate')}
+          </AppText>
+        )}
       </View>
-      {caption !== '' && <AppText variant="caption">{caption}</AppText>}
-      {sumLegs(legs).isApproximate && (
-        <AppText variant="caption" color="warning">
-          {translator.t('common.approximate')}
-        </AppText>
-      )}
+      {action}
     </View>
   );
 }

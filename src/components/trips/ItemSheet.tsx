@@ -35,14 +35,14 @@ function OrderButtons({ trip, item }: Omit<ItemSheetProps, 'onClose'>): ReactEle
         <Button
           icon="arrow-up"
           label={t('trips.moveUp')}
-          className="grow"
+          isInRow
           isDisabled={item.order === 0}
           onPress={() => reorderItem(item, item.order - 1)}
         />
         <Button
           icon="arrow-down"
           label={t('trips.moveDown')}
-          className="grow"
+          isInRow
           isDisabled={item.order === total - 1}
           onPress={() => reorderItem(item, item.order + 1)}
         />
