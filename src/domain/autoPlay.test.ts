@@ -45,6 +45,7 @@ describe('findNextStopId', () => {
     ['the first stop at the start', [], 'a'],
     ['the following stop after joining in the middle', ['c'], 'd'],
     ['the preceding stop when walking backwards', ['d', 'c'], 'b'],
+    ['the following stop after two neighbours triggered out of order', ['b', 'd', 'c'], 'e'],
     ['the nearest missed stop after the last one', ['a', 'd', 'e'], 'c'],
     ['nothing once all are reached', ['a', 'b', 'c', 'd', 'e'], undefined],
   ])('returns %s', (_name, reachedIds, expectedId) => {

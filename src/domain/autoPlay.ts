@@ -45,10 +45,10 @@ export function findTriggeredStopIds(
  */
 export function findNextStopId(stopIds: string[], reachedIds: string[]): string | undefined {
   const lastIndex = stopIds.indexOf(reachedIds.at(-1) ?? '');
-  const previousIndex = stopIds.indexOf(reachedIds.at(-2) ?? '');
+  const firstIndex = stopIds.indexOf(reachedIds[0] ?? '');
   const laterIds = stopIds.slice(lastIndex + 1);
   const earlierIds = stopIds.slice(0, lastIndex + 1).reverse();
-  const isWalkingBackwards = lastIndex < previousIndex;
+  const isWalkingBackwards = lastIndex < firstIndex;
   const candidateIds = isWalkingBackwards
     ? [...earlierIds, ...laterIds]
     : [...laterIds, ...earlierIds];
