@@ -23,7 +23,7 @@ function SearchLink(): ReactElement {
     <Pressable
       role="button"
       onPress={() => router.push('/search')}
-      className="min-h-12 flex-row items-center gap-3 rounded-card bg-control px-4 py-2 active:opacity-70"
+      className="min-h-12 flex-row items-center gap-2 rounded-card bg-control px-3 py-2 active:opacity-70"
     >
       <Icon name="search" color="muted" />
       <AppText variant="row" weight="regular" color="muted" className="flex-1">

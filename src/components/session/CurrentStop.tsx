@@ -35,7 +35,9 @@ function StopCard(props: { sight: Sight; caption: string; actions?: ReactNode })
         title={renderText(props.sight.name)}
         caption={props.caption}
         trailing={!props.actions && <Icon name="chevron-right" size={18} color="muted" />}
-        actions={props.actions}
+        actions={
+          props.actions && <View className="flex-row items-center py-2">{props.actions}</View>
+        }
         onPress={() => router.push(`/sights/${props.sight.id}`)}
       />
       <TrackProgress />
@@ -52,11 +54,11 @@ function LoadedStop({ sight }: { sight: Sight }): ReactElement {
       sight={sight}
       caption={useTrackCaption()}
       actions={
-        <View className="flex-row items-center">
+        <>
           <SeekButton direction="back" />
           <PlayButton status={status} size="medium" onPress={playback.togglePause} />
           {width >= MIN_WIDTH_FOR_FORWARD_SEEK && <SeekButton direction="forward" />}
-        </View>
+        </>
       }
     />
   );

@@ -25,7 +25,7 @@ import { TourPins } from './TourPins';
 
 const ROAD_ZOOM = 14;
 /** The route is fitted below the banners only as far as it keeps this height. */
-const MIN_ROUTE_HEIGHT_PT = 220;
+const MIN_ROUTE_HEIGHT_PT = 170;
 
 interface TourMapProps {
   tour: Tour;

@@ -95,7 +95,7 @@ export const downloads = defineMessages({
     title: 'ჩამოტვირთვები',
     wifiOnly: 'მხოლოდ Wi-Fi-ით',
     used: 'დაკავებულია {{size}}',
-    free: 'თავისუფალია {{size}}',
+    free: 'თავისუფალია\u00A0{{size}}',
     offlineBanner: 'კავშირი არ არის. როცა აღდგება, ჩამოტვირთვა გაგრძელდება.',
     cellularBanner: 'ჩართულია მობილური ინტერნეტი. ჩამოტვირთვა Wi-Fi-ს ელოდება.',
     unknownNetworkBanner: 'შესაძლოა ეს Wi-Fi არ იყოს, ამიტომ ჩამოტვირთვა შეჩერებულია.',
