@@ -11,10 +11,7 @@ export const map = defineMessages({
     chooseDestination: 'Choose a destination',
     findingPosition: 'Finding your position…',
     needsPosition: 'Directions need your location',
-    straightLine: 'Straight line',
     walkingRoute: 'Walking route',
-    sights: 'Sights',
-    places: 'Places',
   },
   ru: {
     userPosition: 'Вы здесь',
@@ -30,10 +27,7 @@ export const map = defineMessages({
     chooseDestination: 'Выберите направление',
     findingPosition: 'Определяем, где вы…',
     needsPosition: 'Для маршрута нужна геопозиция',
-    straightLine: 'По прямой',
     walkingRoute: 'Пеший маршрут',
-    sights: 'Места',
-    places: 'Заведения',
   },
   ka: {
     userPosition: 'თქვენი მდებარეობა',
@@ -45,9 +39,6 @@ export const map = defineMessages({
     chooseDestination: 'აირჩიეთ მიმართულება',
     findingPosition: 'ვადგენთ თქვენს მდებარეობას…',
     needsPosition: 'მარშრუტს თქვენი მდებარეობა სჭირდება',
-    straightLine: 'პირდაპირი ხაზით',
     walkingRoute: 'საფეხმავლო მარშრუტი',
-    sights: 'სანახავი',
-    places: 'დასვენება',
   },
 });

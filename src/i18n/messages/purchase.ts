@@ -6,7 +6,6 @@ export const purchase = defineMessages({
     autoPlayBenefit: 'Each story starts as you arrive',
     offlineBenefit: 'Map and audio work with no signal',
     languageBenefit: 'One payment covers every language',
-    price: 'Price',
     priceUnavailable: 'The store has not given a price yet.',
     confirm: 'Confirm',
     pending:
@@ -26,7 +25,6 @@ export const purchase = defineMessages({
     autoPlayBenefit: 'Рассказы включаются сами',
     offlineBenefit: 'Карта и аудио без интернета',
     languageBenefit: 'Один платёж за все языки',
-    price: 'Цена',
     priceUnavailable: 'Магазин пока не сообщил цену.',
     confirm: 'Подтвердить',
     pending: 'Ждём подтверждения оплаты. Экскурсия откроется сама.',
@@ -49,7 +47,6 @@ export const purchase = defineMessages({
     autoPlayBenefit: 'ამბავი მისვლისთანავე იწყება',
     offlineBenefit: 'რუკა და აუდიო კავშირის გარეშეც მუშაობს',
     languageBenefit: 'ერთი გადახდა ყველა ენისთვის',
-    price: 'ფასი',
     priceUnavailable: 'მაღაზიიდან ფასი ჯერ არ მიგვიღია.',
     confirm: 'დადასტურება',
     pending: 'ველოდებით გადახდის დადასტურებას. ტური თავისით გაიხსნება.',
