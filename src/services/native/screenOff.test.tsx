@@ -124,6 +124,23 @@ it('holds the queue while a call has paused the audio', async () => {
   expect(audioMock.player.playing).toBe(false);
 });
 
+it('stays paused at 42 s after a call starts and ends', async () => {
+  const app = await startTourAndLockScreen();
+  await walkTo(metekhi);
+  audioMock.player.update({ currentTime: 42 });
+  app.controllers.playback.togglePause();
+
+  for (const isInCall of [true, false]) {
+    audioMock.player.isInCall = isInCall;
+    audioMock.player.update({});
+    setAppState(isInCall ? 'background' : 'active');
+    await flushNativeQueue();
+  }
+
+  expect(audioMock.player.playing).toBe(false);
+  expect(app.stores.player.getState()).toMatchObject({ status: 'paused', positionS: 42 });
+});
+
 it('stops location updates at End tour', async () => {
   const app = await startTourAndLockScreen();
   expect(locationMock.tasks.size).toBe(1);
