@@ -2,7 +2,6 @@ import type { KnipConfig } from 'knip';
 
 export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
-  ignoreBinaries: ['routino-router'],
   workspaces: {
     '.': {
       entry: [
