@@ -21,13 +21,22 @@ export function isTourListed(tour: Tour, ownedProducts: OwnedProducts): boolean 
   return !tour.isWithdrawn || isTourOwned(tour, ownedProducts);
 }
 
+/** Returns an owned tour that contains the sight. */
+export function findOwnedTour(
+  sightId: string,
+  catalogue: Catalogue,
+  ownedProducts: OwnedProducts,
+): Tour | undefined {
+  return catalogue.toursBySightId.get(sightId)?.find((tour) => isTourOwned(tour, ownedProducts));
+}
+
 export function getSightAccess(
   sightId: string,
   catalogue: Catalogue,
   ownedProducts: OwnedProducts,
 ): SightAccess {
   const tours = catalogue.toursBySightId.get(sightId);
-  if (!tours || tours.some((tour) => isTourOwned(tour, ownedProducts))) return 'full';
+  if (!tours || findOwnedTour(sightId, catalogue, ownedProducts)) return 'full';
   const isPreviewStop = tours.some((tour) => tour.stopIds.indexOf(sightId) < PREVIEW_STOP_COUNT);
   return isPreviewStop ? 'preview' : 'locked';
 }

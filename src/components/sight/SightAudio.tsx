@@ -5,7 +5,7 @@ import type { Sight } from '@ambavi/contract';
 
 import { PackControl } from '@/components/downloads/PackControl';
 import { Banner } from '@/design-system';
-import { getAudioAvailability, isTourOwned } from '@/domain/access';
+import { findOwnedTour, getAudioAvailability } from '@/domain/access';
 import type { PackRef } from '@/domain/packs';
 import { useOwnedProducts, useSightAccess } from '@/hooks/useAccess';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -24,10 +24,7 @@ const NOTICE_ICONS = {
 /** Offers the pack that holds the sight's audio; a download waits for the connection. */
 function DownloadOffer({ sight }: { sight: Sight }): ReactElement {
   const { t, lang } = useTranslator();
-  const ownedProducts = useOwnedProducts();
-  const tour = useCatalogue()
-    .toursBySightId.get(sight.id)
-    ?.find((candidate) => isTourOwned(candidate, ownedProducts));
+  const tour = findOwnedTour(sight.id, useCatalogue(), useOwnedProducts());
   const packRef: PackRef = tour
     ? { packType: 'tour', ownerId: tour.id, lang }
     : { packType: 'guide', ownerId: sight.destinationId, lang };

@@ -1,6 +1,6 @@
 import type { AudioTrack, Language, Sight } from '@ambavi/contract';
 
-import { getSightAccess, isTourOwned } from '@/domain/access';
+import { findOwnedTour, getSightAccess } from '@/domain/access';
 import { localizeText } from '@/domain/language';
 import type { LockScreenInfo } from '@/services/audio';
 
@@ -32,10 +32,12 @@ export async function requestStreamUri(
   purchases: PurchaseController,
   track: PlayableTrack,
 ): Promise<string> {
-  const ownedTour = stores.catalogue
-    .getState()
-    .catalogue.toursBySightId.get(track.sight.id)
-    ?.find((tour) => isTourOwned(tour, stores.entitlements.getState().byProductId));
+  const { catalogue } = stores.catalogue.getState();
+  const ownedTour = findOwnedTour(
+    track.sight.id,
+    catalogue,
+    stores.entitlements.getState().byProductId,
+  );
   const accessToken = ownedTour && (await purchases.requestAccessToken(ownedTour.productId));
   return api.resolveUrl(track.url, accessToken);
 }
